@@ -1,0 +1,41 @@
+import Big from 'big.js';
+import { computeChangePct, sumDecimals, toDecimal, type Decimal } from '../money/decimal';
+import type { Benchmark, ValuePoint } from '../schemas/account';
+
+export interface Performance {
+  /** Cumulative time-weighted return at each point, in percent. */
+  returns: Decimal[];
+  benchmarkReturns: (Decimal | null)[];
+  netDeposits: Decimal;
+  /** Change in value that deposits and withdrawals do not explain. */
+  gain: Decimal;
+}
+
+/** `points[0]` is the close before the period, so its deposits are excluded. */
+export function computePerformance(
+  points: readonly ValuePoint[],
+  benchmark: Benchmark,
+): Performance | null {
+  const [first, ...later] = points;
+  if (!first) return null;
+
+  const returns = ['0'];
+  let growth = Big(1);
+  let previousValue = first.value;
+  for (const point of later) {
+    const invested = Big(previousValue).plus(point.netDeposits);
+    if (invested.gt(0)) growth = growth.times(point.value).div(invested);
+    returns.push(toDecimal(growth.minus(1).times(100).round(2)));
+    previousValue = point.value;
+  }
+
+  const netDeposits = sumDecimals(later.map((point) => point.netDeposits));
+  return {
+    returns,
+    benchmarkReturns: points.map((point) =>
+      computeChangePct(point.benchmarks[benchmark], first.benchmarks[benchmark]),
+    ),
+    netDeposits,
+    gain: toDecimal(Big(previousValue).minus(first.value).minus(netDeposits)),
+  };
+}

@@ -1,0 +1,92 @@
+import Big from 'big.js';
+import { computePercent, getMaximum, toDecimal, ZERO, type Decimal } from '../money/decimal';
+import { getRateSecurityId } from '../money/exchange-rate';
+import type { AccountPosition } from '../schemas/account';
+import type { Quote, QuoteMap } from '../schemas/quote';
+import { computeDailyChange, valuePosition } from './valuation';
+
+export interface PortfolioTotals {
+  marketValue: Decimal;
+  dailyChange: Decimal;
+  dailyChangePct: Decimal | null;
+  unrealisedPnl: Decimal;
+  unrealisedPct: Decimal | null;
+}
+
+const FIGURE_NAMES = ['marketValue', 'unrealisedPnl', 'dailyChange', 'dailyBase'] as const;
+type Figures = Record<(typeof FIGURE_NAMES)[number], Big>;
+
+interface Contribution {
+  position: AccountPosition;
+  rateId: string;
+  quote?: Quote;
+  rateQuote?: Quote;
+  figures: Figures | null;
+}
+
+function computeFigures(position: AccountPosition, quotes: QuoteMap): Figures | null {
+  const valuation = valuePosition(position, quotes);
+  const daily = computeDailyChange(position, quotes);
+  if (!valuation || !daily) return null;
+  const isFuture = position.security.type === 'future';
+  const netProceeds = isFuture ? ZERO : getMaximum(Big(position.baseNetPurchases).neg(), ZERO);
+  return {
+    marketValue: Big(valuation.marketValue),
+    unrealisedPnl: Big(valuation.unrealised.total),
+    dailyChange: Big(daily.total),
+    // The capital invested today: the value at the previous close plus any net purchases.
+    dailyBase: Big(valuation.marketValue).minus(daily.total).plus(netProceeds),
+  };
+}
+
+function formatTotals(sums: Figures): PortfolioTotals {
+  return {
+    marketValue: toDecimal(sums.marketValue),
+    dailyChange: toDecimal(sums.dailyChange),
+    dailyChangePct: computePercent(sums.dailyChange, sums.dailyBase),
+    unrealisedPnl: toDecimal(sums.unrealisedPnl),
+    unrealisedPct: computePercent(sums.unrealisedPnl, sums.marketValue.minus(sums.unrealisedPnl)),
+  };
+}
+
+/**
+ * Returns a memoised selector that revalues only the positions whose quote or rate changed.
+ * The selector yields null while any position has no price, since a partial sum would mislead.
+ */
+export function createTotalsSelector(
+  positions: readonly AccountPosition[],
+): (quotes: QuoteMap) => PortfolioTotals | null {
+  const contributions = positions.map((position): Contribution => ({
+    position,
+    rateId: getRateSecurityId(position.security.currency),
+    figures: null,
+  }));
+  const sums: Figures = {
+    marketValue: ZERO,
+    unrealisedPnl: ZERO,
+    dailyChange: ZERO,
+    dailyBase: ZERO,
+  };
+  let totals = positions.length === 0 ? formatTotals(sums) : null;
+
+  return (quotes) => {
+    let hasChanged = false;
+    for (const contribution of contributions) {
+      const quote = quotes.get(contribution.position.security.id);
+      const rateQuote = quotes.get(contribution.rateId);
+      if (quote === contribution.quote && rateQuote === contribution.rateQuote) continue;
+
+      const figures = computeFigures(contribution.position, quotes);
+      for (const name of FIGURE_NAMES) {
+        sums[name] = sums[name]
+          .minus(contribution.figures?.[name] ?? ZERO)
+          .plus(figures?.[name] ?? ZERO);
+      }
+      Object.assign(contribution, { quote, rateQuote, figures });
+      hasChanged = true;
+    }
+    if (hasChanged)
+      totals = contributions.every(({ figures }) => figures) ? formatTotals(sums) : null;
+    return totals;
+  };
+}
