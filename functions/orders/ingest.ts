@@ -1,0 +1,76 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { paths } from '@/domain/contracts/firestore-paths';
+import { planOrderUpdate } from '@/domain/orders/report';
+import { isActiveStatus, isValidTransition } from '@/domain/orders/status';
+import type { Order, OrderReport } from '@/domain/schemas/order';
+import type { Backend } from '../backend';
+import { addInboxItem, sendIfOptedIn } from '../inbox/inbox';
+import { listOrderItems } from '../inbox/order-items';
+import { addFormatVersion } from '../storage';
+import { buildKeyRecord, getKeyRef } from './order-keys';
+import { retryOnConflict } from './retry-on-conflict';
+
+export function getOrderRef(
+  { db }: Backend,
+  customerId: string,
+  orderId: string,
+): DocumentReference<Order> {
+  return db.collection(paths.orders(customerId)).doc(orderId) as DocumentReference<Order>;
+}
+
+/** The bank is the authority, so an unlisted transition is stored, and logged for review. */
+function logUnlistedTransition({ logger }: Backend, stored: Order | undefined, order: Order): void {
+  if (stored?.version !== order.version - 1 || isValidTransition(stored.status, order.status))
+    return;
+  logger.warn('Unlisted order transition', {
+    orderId: order.id,
+    from: stored.status,
+    to: order.status,
+  });
+}
+
+async function storeReport(backend: Backend, report: OrderReport): Promise<Order> {
+  const { db, clock } = backend;
+  const { customerId } = report;
+  const orderRef = getOrderRef(backend, customerId, report.order.id);
+  const snapshot = await orderRef.get();
+  const stored = snapshot.data();
+  const update = planOrderUpdate(stored, report);
+  if (!update) return stored as Order;
+
+  const { order, fills } = update;
+  const batch = db.batch();
+  if (stored)
+    batch.update(orderRef, addFormatVersion(order), { lastUpdateTime: snapshot.updateTime });
+  else batch.create(orderRef, addFormatVersion(order));
+  for (const fill of fills)
+    batch.set(
+      db.collection(paths.fills(customerId, order.id)).doc(fill.id),
+      addFormatVersion(fill),
+    );
+  if (!stored && order.clientOrderKey) {
+    const key = { customerId, clientOrderKey: order.clientOrderKey };
+    batch.set(
+      getKeyRef(backend, key),
+      buildKeyRecord(backend, key, { state: 'placed', orderId: order.id }),
+      { merge: true },
+    );
+  }
+  const items = listOrderItems(stored, order, clock.now());
+  for (const item of items) addInboxItem(backend, batch, customerId, item);
+  await batch.commit();
+
+  logUnlistedTransition(backend, stored, order);
+  // One message when the order ends, not one for each partial fill.
+  const lastItem = items.at(-1);
+  if (lastItem && !isActiveStatus(order.status)) await sendIfOptedIn(backend, customerId, lastItem);
+  return order;
+}
+
+/**
+ * The one idempotent path for feed events, command replies and reconciliation.
+ * Returns the highest known version of the order.
+ */
+export function ingestReport(backend: Backend, report: OrderReport): Promise<Order> {
+  return retryOnConflict(() => storeReport(backend, report));
+}
