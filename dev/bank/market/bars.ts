@@ -1,0 +1,93 @@
+import { range } from 'es-toolkit';
+import { DAY_MS } from '@/domain/limits';
+import { toInstant } from '@/domain/market/clock';
+import type { Decimal } from '@/domain/money/decimal';
+import type { ChartPeriod, PriceBar } from '@/domain/schemas/quote';
+import type { SimulatedSecurity } from '../catalogue/security';
+import { findLatestSession, type Session } from './calendars';
+import type { Market } from './market';
+import { getAdjustedPrice, getDailyVolume, hasPrice } from './quotes';
+
+const PERIODS: Record<ChartPeriod, { dayCount: number; barsPerSession: number }> = {
+  '1D': { dayCount: 0, barsPerSession: 72 },
+  '1W': { dayCount: 7, barsPerSession: 8 },
+  '1M': { dayCount: 31, barsPerSession: 1 },
+  '1Y': { dayCount: 365, barsPerSession: 1 },
+};
+const SPARKLINE_STRIDE = 3;
+
+function listSessions(
+  market: Market,
+  { listing }: SimulatedSecurity,
+  dayCount: number,
+  timeMs: number,
+): Session[] {
+  const schedule = market.getSchedule(listing);
+  const sessions: Session[] = [];
+  let session = findLatestSession(schedule, timeMs);
+  do {
+    sessions.unshift(session);
+    session = findLatestSession(schedule, session.openMs - 1);
+  } while (session.openMs > timeMs - dayCount * DAY_MS);
+  return sessions;
+}
+
+export function buildBars(
+  market: Market,
+  security: SimulatedSecurity,
+  period: ChartPeriod,
+  timeMs: number,
+): PriceBar[] {
+  if (!hasPrice(security)) return [];
+  const { dayCount, barsPerSession } = PERIODS[period];
+
+  function buildBar(startMs: number, endMs: number, volume: number): PriceBar {
+    const samplePrice = (fraction: number): Decimal =>
+      getAdjustedPrice(
+        market,
+        security,
+        Math.floor(startMs + (endMs - startMs) * fraction),
+        timeMs,
+      );
+    const [open, close] = [samplePrice(0), samplePrice(1)];
+    const [low = open, , , high = open] = [
+      open,
+      samplePrice(1 / 3),
+      samplePrice(2 / 3),
+      close,
+    ].sort((a, b) => Number(a) - Number(b));
+    return {
+      securityId: security.listing.id,
+      t: toInstant(startMs),
+      o: open,
+      h: high,
+      l: low,
+      c: close,
+      v: volume,
+    };
+  }
+
+  return listSessions(market, security, dayCount, timeMs).flatMap(({ date, openMs, closeMs }) => {
+    const durationMs = (closeMs - openMs) / barsPerSession;
+    const volume = Math.floor(getDailyVolume(security, date) / barsPerSession);
+    return range(barsPerSession)
+      .map((index) => Math.round(openMs + index * durationMs))
+      .filter((startMs) => startMs <= timeMs)
+      .map((startMs) => buildBar(startMs, Math.min(startMs + durationMs - 1, timeMs), volume));
+  });
+}
+
+export function buildSparklines(
+  market: Market,
+  securities: readonly SimulatedSecurity[],
+  timeMs: number,
+): Record<string, Decimal[]> {
+  const entries = securities.map((security): [string, Decimal[]] => {
+    const bars = buildBars(market, security, '1D', timeMs);
+    const closes = bars
+      .filter((_bar, index) => (bars.length - 1 - index) % SPARKLINE_STRIDE === 0)
+      .map((bar) => bar.c);
+    return [security.listing.id, [...bars.slice(0, 1).map((bar) => bar.o), ...closes]];
+  });
+  return Object.fromEntries(entries);
+}
