@@ -1,0 +1,22 @@
+import type { Persistence } from 'firebase/auth';
+import type { Language } from '@/domain/schemas/primitives';
+
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+/** The phone features that the app uses and that a browser lacks. */
+export interface Device {
+  authPersistence: Persistence;
+  secureStorage: KeyValueStorage;
+  hasBiometrics: () => Promise<boolean>;
+  authenticateUser: (prompt: string) => Promise<boolean>;
+  protectAppSwitcher: () => Promise<void>;
+  /** Sets the native layout direction, restarting the app if that is needed and allowed. */
+  applyLanguage: (language: Language, options: { allowRestart: boolean }) => Promise<void>;
+  shareCsv: (fileName: string, contents: string) => Promise<void>;
+  /** The receiving app may read a shared file late, so the files stay until sign-out. */
+  deleteSharedFiles: () => void;
+}
