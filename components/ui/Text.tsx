@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextVariant } from '@/constants/theme';
+import { useTextStyle, type TextAlignment, type TextTone } from '@/hooks/useTextStyle';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: TextTone;
+  align?: TextAlignment;
+}
+
+/** Large figures are already legible, and at 200% they would not fit on one line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { hero: 1, figure: 1.2, title: 1.4 };
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+export function Text({ variant = 'body', tone, align, style, ...props }: TextProps): ReactNode {
+  const textStyle = useTextStyle(variant, tone, align);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      {...props}
+      style={[textStyle, style]}
+    />
+  );
+}
+
+export function Caption(props: TextProps): ReactNode {
+  return <Text variant="caption" tone="muted" {...props} />;
+}
