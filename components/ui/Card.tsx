@@ -50,5 +50,5 @@ export function Section({
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, borderWidth: 1, padding: SPACE.lg, gap: SPACE.md },
   rows: { paddingVertical: SPACE.xxs, gap: 0 },
-  heading: { minHeight: MIN_TARGET_SIZE, marginVertical: -6 },
+  heading: { alignContent: 'center', minHeight: MIN_TARGET_SIZE, marginVertical: -6 },
 });
