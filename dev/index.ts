@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { start } from '../start';
+import { createDevServices } from './client/dev-services';
+
+start(createDevServices());
