@@ -21,14 +21,19 @@ const NUMBER_FORMATS = [
 ];
 
 function normaliseText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(/[٠-٩]/g, (digit) => String(digit.charCodeAt(0) - '٠'.charCodeAt(0)))
-    .replace('٫', '.')
-    .trim()
-    .replace(CURRENCY_AFFIX, '')
-    .trim();
+  return (
+    text
+      .replace(INVISIBLE_CHARACTERS, '')
+      // Only full-width forms are folded: NFKC on the whole text would read "10²" as 102.
+      .replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))
+      .replace(/[٠-٩]/g, (digit) => String(digit.charCodeAt(0) - '٠'.charCodeAt(0)))
+      .replace('٫', '.')
+      .replace(/\s/g, ' ')
+      .trim()
+      .replace(/^\+/, '')
+      .replace(CURRENCY_AFFIX, '')
+      .trim()
+  );
 }
 
 /** Parses a non-negative number as people type or paste it. */

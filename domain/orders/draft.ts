@@ -1,19 +1,26 @@
+import * as z from 'zod';
 import type { Decimal } from '../money/decimal';
 import { parseNumberInput, type NumberInputError } from '../money/number-input';
 import { toQuotedPrice, toStoredPrice } from '../money/quote-unit';
 import type { Order, OrderTerms } from '../schemas/order';
-import type { OrderType, Side } from '../schemas/primitives';
+import { dateSchema, orderTypeSchema, type Side } from '../schemas/primitives';
 import type { Instrument, Listing } from '../schemas/security';
 import { ORDER_TYPE_FIELDS, type TypeField } from './validate';
 
 export type DraftField = 'quantity' | 'amount' | TypeField;
 
 /** The ticket exactly as typed; prices are in the listing's quote unit. */
-export interface OrderDraft extends Record<DraftField, string> {
-  type: OrderType;
-  sizeBy: 'quantity' | 'amount';
-  validUntil: string | null;
-}
+export const orderDraftSchema = z.object({
+  type: orderTypeSchema,
+  sizeBy: z.enum(['quantity', 'amount']),
+  quantity: z.string(),
+  amount: z.string(),
+  limitPrice: z.string(),
+  triggerPrice: z.string(),
+  visibleQty: z.string(),
+  validUntil: dateSchema.nullable(),
+});
+export type OrderDraft = z.infer<typeof orderDraftSchema>;
 
 export interface ParsedDraft {
   terms: Omit<OrderTerms, 'quantity'>;

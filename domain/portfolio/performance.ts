@@ -11,6 +11,12 @@ export interface Performance {
   gain: Decimal;
 }
 
+/** Starts the history on the day before the account was funded, so that a benchmark covers the same days. */
+export function trimUnfundedDays(points: readonly ValuePoint[]): ValuePoint[] {
+  const firstFundedIndex = points.findIndex(({ value }) => !Big(value).eq(0));
+  return firstFundedIndex < 0 ? [] : points.slice(Math.max(firstFundedIndex - 1, 0));
+}
+
 /** `points[0]` is the close before the period, so its deposits are excluded. */
 export function computePerformance(
   points: readonly ValuePoint[],

@@ -17,7 +17,7 @@ export interface SecuritySearch<Entry> {
   addEntries: (entries: readonly Entry[]) => void;
 }
 
-interface IndexedEntry<Entry> {
+interface Item<Entry> {
   entry: Entry;
   typeRank: number;
   /** Normalised names and symbol, with single spaces between words. */
@@ -26,19 +26,18 @@ interface IndexedEntry<Entry> {
 
 export const MAX_QUERY_LENGTH = 100;
 const MAX_RESULTS = 50;
-const MIN_CODE_PREFIX_LENGTH = 4;
+const CODE_PREFIX = /^(\d{4}|[a-z]{2}\d[a-z\d]{4})/;
 const TYPE_ORDER = ['index', 'stock', 'currency', 'etf', 'fund', 'bond', 'future', 'option'];
 
 const PREFIX_MATCH: SearchOptions = { combineWith: 'AND', prefix: true };
-const FUZZY_MATCH: SearchOptions = {
-  ...PREFIX_MATCH,
-  // Swapped neighbours count as two edits. Numbers must match exactly.
-  fuzzy: (term) => (/\d/.test(term) || term.length < 3 ? false : Math.min(term.length - 2, 2)),
-};
-const SINGLE_TYPO_MATCH: SearchOptions = {
-  ...PREFIX_MATCH,
-  fuzzy: (term) => (/\d/.test(term) || term.length < 3 ? false : 1),
-};
+
+/** Numbers must match exactly, and a short word tolerates fewer edits than a long one. */
+function allowEdits(maxEditCount: number): SearchOptions {
+  return {
+    ...PREFIX_MATCH,
+    fuzzy: (term) => !/\d/.test(term) && term.length > 2 && Math.min(term.length - 2, maxEditCount),
+  };
+}
 
 function createTextIndex(): MiniSearch<{ id: number; text: string }> {
   return new MiniSearch({
@@ -48,23 +47,29 @@ function createTextIndex(): MiniSearch<{ id: number; text: string }> {
   });
 }
 
-/** Lower is better: whole leading words, then a prefix, then the rest; within each, by type. */
-function rankMatch({ labels, typeRank }: IndexedEntry<unknown>, phrase: string): number {
-  let tier = 3;
-  for (const label of labels) {
-    if (!label.startsWith(phrase)) continue;
-    if (label.length === phrase.length) return typeRank;
-    tier = Math.min(tier, 1);
+function appendToGroup<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
+}
+
+/** Names that start with `phrase` come first, then the rest; within each, by type. Ties keep their order. */
+function rankItems<Entry>(items: readonly Item<Entry>[], phrase: string): Item<Entry>[] {
+  const rankCount = TYPE_ORDER.length + 1;
+  const buckets = Array.from({ length: 2 * rankCount }, (): Item<Entry>[] => []);
+  for (const item of items) {
+    const startsWithPhrase = item.labels.some((label) => label.startsWith(phrase));
+    buckets[item.typeRank + (startsWithPhrase ? 0 : rankCount)]?.push(item);
   }
-  return tier * (TYPE_ORDER.length + 1) + typeRank;
+  return buckets.flat();
 }
 
 export function createSecuritySearch<Entry extends SearchEntry>(
   initialEntries: readonly Entry[],
 ): SecuritySearch<Entry> {
-  const items: IndexedEntry<Entry>[] = [];
-  const itemsByCode = new Map<string, IndexedEntry<Entry>[]>();
-  const itemsByLabel = new Map<string, IndexedEntry<Entry>[]>();
+  const items: Item<Entry>[] = [];
+  const itemsByCode = new Map<string, Item<Entry>[]>();
+  const itemsByLabel = new Map<string, Item<Entry>[]>();
   const labelIndex = createTextIndex();
   const codeIndex = createTextIndex();
 
@@ -74,7 +79,9 @@ export function createSecuritySearch<Entry extends SearchEntry>(
         [entry.name, entry.nameHe ?? '', entry.symbol].map((text) => tokenise(text).join(' ')),
       ),
     ].filter(Boolean);
-    const codes = [entry.number, entry.isin].flatMap((code) => (code ? [code.toLowerCase()] : []));
+    const codes = [entry.number, entry.isin].flatMap((code) =>
+      code ? String(code).toLowerCase() : [],
+    );
     const typeIndex = TYPE_ORDER.indexOf(entry.type);
     const item = { entry, labels, typeRank: typeIndex < 0 ? TYPE_ORDER.length : typeIndex };
     const id = items.push(item) - 1;
@@ -85,41 +92,44 @@ export function createSecuritySearch<Entry extends SearchEntry>(
     codeIndex.add({ id, text: codes.join(' ') });
   }
 
-  function findMatches(query: string, options: SearchOptions): IndexedEntry<Entry>[] {
-    const tokens = tokenise(query);
-    const phrase = tokens.join(' ');
+  function findExactMatches(tokens: readonly string[]): Item<Entry>[] {
     const compact = tokens.join('');
-    if (compact === '') return [];
-
-    const isCodePrefix = compact.length >= MIN_CODE_PREFIX_LENGTH;
-    const hits = [
-      ...labelIndex.search(phrase, options),
-      ...(isCodePrefix ? codeIndex.search(compact, PREFIX_MATCH) : []),
-    ];
-    const sortByRank = (matches: IndexedEntry<Entry>[]): IndexedEntry<Entry>[] =>
-      matches
-        .map((item) => ({ item, rank: rankMatch(item, phrase) }))
-        .sort((a, b) => a.rank - b.rank)
-        .map(({ item }) => item);
     return [
-      ...(itemsByCode.get(compact) ?? itemsByCode.get(compact.replace(/^0+/, '')) ?? []),
-      ...sortByRank(itemsByLabel.get(compact) ?? []),
-      ...sortByRank(hits.flatMap((hit) => items[hit.id] ?? [])),
+      ...(itemsByCode.get(compact.replace(/^0+/, '')) ?? []),
+      ...rankItems(itemsByLabel.get(compact) ?? [], tokens.join(' ')),
     ];
+  }
+
+  function findMatches(tokens: readonly string[], options: SearchOptions): Item<Entry>[] {
+    const [phrase, compact] = [tokens.join(' '), tokens.join('')];
+    const hits = labelIndex
+      .search(phrase, options)
+      .concat(CODE_PREFIX.test(compact) ? codeIndex.search(compact, PREFIX_MATCH) : []);
+    return findExactMatches(tokens).concat(
+      rankItems(
+        hits.flatMap((hit) => items[hit.id] ?? []),
+        phrase,
+      ),
+    );
   }
 
   function search(rawQuery: string, type?: string | null): Entry[] {
     const query = rawQuery.trim().slice(0, MAX_QUERY_LENGTH);
+    const tokens = tokenise(query);
     // Each attempt is more tolerant than the last, and runs only when the last found nothing.
-    const attempts: [string, SearchOptions][] = [
-      [query, PREFIX_MATCH],
-      [switchKeyboardLayout(query), PREFIX_MATCH],
-      [query, SINGLE_TYPO_MATCH],
-      [query, FUZZY_MATCH],
+    const attempts = [
+      (): Item<Entry>[] => findMatches(tokens, PREFIX_MATCH),
+      (): Item<Entry>[] => findMatches(tokenise(switchKeyboardLayout(query)), PREFIX_MATCH),
+      (): Item<Entry>[] => findMatches(tokens, allowEdits(1)),
+      // One word that the listed name lacks, as in "Bank Leumi".
+      (): Item<Entry>[] =>
+        tokens.flatMap((extra) => findExactMatches(tokens.filter((token) => token !== extra))),
+      // Swapped neighbouring letters count as two edits.
+      (): Item<Entry>[] => findMatches(tokens, allowEdits(2)),
     ];
-    for (const [text, options] of attempts) {
+    for (const findItems of tokens.length > 0 ? attempts : []) {
       const results = new Set<Entry>();
-      for (const { entry } of findMatches(text, options)) {
+      for (const { entry } of findItems()) {
         if (!type || entry.type === type) results.add(entry);
         if (results.size === MAX_RESULTS) break;
       }
@@ -130,10 +140,4 @@ export function createSecuritySearch<Entry extends SearchEntry>(
 
   initialEntries.forEach(addEntry);
   return { search, addEntries: (entries) => entries.forEach(addEntry) };
-}
-
-function appendToGroup<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
 }
