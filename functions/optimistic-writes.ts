@@ -1,21 +1,34 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
-import { hasErrorStatus } from '../storage';
+import { GrpcStatus, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
+import { addFormatVersion, hasErrorStatus } from './storage';
+
+// For documents that requests routinely race on, such as an order or an attempt counter.
+// Two transactions would deadlock there and back off for seconds; a precondition fails at once.
 
 const MAX_ATTEMPTS = 20;
 const CONFLICT_STATUSES = [
   GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.NOT_FOUND,
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.ABORTED,
 ];
 
-/**
- * Repeats a read-then-write whose precondition failed. A command's reply and its feed event
- * usually race on one order; two transactions would deadlock there and back off for a second.
- */
-export async function retryOnConflict<Result>(write: () => Promise<Result>): Promise<Result> {
+/** Adds a write that fails the batch if the document has changed since `snapshot` was read. */
+export function writeIfUnchanged(
+  batch: WriteBatch,
+  { exists, ref, updateTime }: DocumentSnapshot,
+  data: object,
+): WriteBatch {
+  return exists
+    ? batch.update(ref, addFormatVersion(data), { lastUpdateTime: updateTime })
+    : batch.create(ref, addFormatVersion(data));
+}
+
+export async function retryOnConflict<Result>(
+  readAndWrite: () => Promise<Result>,
+): Promise<Result> {
   for (let attempt = 1; ; attempt += 1) {
     try {
-      return await write();
+      return await readAndWrite();
     } catch (error) {
       if (attempt === MAX_ATTEMPTS || !hasErrorStatus(error, ...CONFLICT_STATUSES)) throw error;
     }

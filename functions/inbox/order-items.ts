@@ -9,7 +9,7 @@ export function listOrderItems(
   order: Order,
   nowMs: number,
 ): InboxItem[] {
-  if (!stored && nowMs - Date.parse(order.updatedAt) > DAY_MS) return [];
+  if (nowMs - Date.parse(order.updatedAt) > DAY_MS) return [];
 
   const { id: orderId, status, security, side, quantity, filledQty, updatedAt: time } = order;
   const kinds: Exclude<InboxItem['kind'], 'alert'>[] = [];

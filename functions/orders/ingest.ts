@@ -6,9 +6,9 @@ import type { Order, OrderReport } from '@/domain/schemas/order';
 import type { Backend } from '../backend';
 import { addInboxItem, sendIfOptedIn } from '../inbox/inbox';
 import { listOrderItems } from '../inbox/order-items';
+import { retryOnConflict, writeIfUnchanged } from '../optimistic-writes';
 import { addFormatVersion } from '../storage';
 import { buildKeyRecord, getKeyRef } from './order-keys';
-import { retryOnConflict } from './retry-on-conflict';
 
 export function getOrderRef(
   { db }: Backend,
@@ -39,10 +39,7 @@ async function storeReport(backend: Backend, report: OrderReport): Promise<Order
   if (!update) return stored as Order;
 
   const { order, fills } = update;
-  const batch = db.batch();
-  if (stored)
-    batch.update(orderRef, addFormatVersion(order), { lastUpdateTime: snapshot.updateTime });
-  else batch.create(orderRef, addFormatVersion(order));
+  const batch = writeIfUnchanged(db.batch(), snapshot, order);
   for (const fill of fills)
     batch.set(
       db.collection(paths.fills(customerId, order.id)).doc(fill.id),

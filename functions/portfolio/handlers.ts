@@ -1,5 +1,6 @@
 import { indexQuotes } from '@/domain/market/quotes';
 import { listValuationIds } from '@/domain/money/exchange-rate';
+import { trimUnfundedDays } from '@/domain/portfolio/performance';
 import { valuePosition } from '@/domain/portfolio/valuation';
 import { assertAccountAccess, type Handler } from '../callables/context';
 import { fetchQuotes } from '../market/fetch-quotes';
@@ -33,7 +34,9 @@ export const getPortfolio: Handler<'getPortfolio'> = async (context, { accountId
 export const getPerformance: Handler<'getPerformance'> = async (context, { accountId, period }) => {
   assertAccountAccess(context, accountId);
   const { trading, customerId, delayed } = context;
-  return trading.getValueHistory({ customerId, accountId, period, delayed });
+  return trimUnfundedDays(
+    await trading.getValueHistory({ customerId, accountId, period, delayed }),
+  );
 };
 
 export const getYearSummary: Handler<'getYearSummary'> = async (context, { accountId }) => {

@@ -2,7 +2,8 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import { LOCKOUT_DURATION_MS, MAX_SIGN_IN_ATTEMPTS } from '@/domain/limits';
 import { toInstant } from '@/domain/market/clock';
 import type { Backend } from '../backend';
-import { addFormatVersion, CONTENDED_TRANSACTION, getDeletionTime, privatePaths } from '../storage';
+import { retryOnConflict, writeIfUnchanged } from '../optimistic-writes';
+import { getDeletionTime, privatePaths } from '../storage';
 
 interface AttemptCounter {
   count: number;
@@ -23,31 +24,33 @@ function getCounterRef({ db }: Backend, loginHash: string): DocumentReference<At
 
 /** Counts the attempt before the secret is checked, so parallel guesses cannot exceed the limit. */
 export function reserveAttempt(backend: Backend, loginHash: string): Promise<Reservation> {
-  const counterRef = getCounterRef(backend, loginHash);
-  return backend.db.runTransaction(async (transaction) => {
+  return retryOnConflict(async () => {
     const nowMs = backend.clock.now();
-    const stored = (await transaction.get(counterRef)).data();
+    const snapshot = await getCounterRef(backend, loginHash).get();
+    const stored = snapshot.data();
     const counter = stored && stored.resetsAt > toInstant(nowMs) ? stored : undefined;
     if (counter && counter.count >= MAX_SIGN_IN_ATTEMPTS)
       return { isGranted: false, lockedUntil: counter.resetsAt };
 
     const count = (counter?.count ?? 0) + 1;
     const resetsAt = toInstant(nowMs + LOCKOUT_DURATION_MS);
-    transaction.set(
-      counterRef,
-      addFormatVersion({ count, resetsAt, deleteAt: getDeletionTime(nowMs, 1) }),
-    );
+    await writeIfUnchanged(backend.db.batch(), snapshot, {
+      count,
+      resetsAt,
+      deleteAt: getDeletionTime(nowMs, 1),
+    }).commit();
     return { isGranted: true, lockedUntil: count === MAX_SIGN_IN_ATTEMPTS ? resetsAt : null };
-  }, CONTENDED_TRANSACTION);
+  });
 }
 
 /** Returns a reserved attempt that did not turn out to be a wrong guess. */
 export async function releaseAttempt(backend: Backend, loginHash: string): Promise<void> {
-  const counterRef = getCounterRef(backend, loginHash);
-  await backend.db.runTransaction(async (transaction) => {
-    const count = (await transaction.get(counterRef)).data()?.count ?? 0;
-    if (count > 0) transaction.update(counterRef, { count: count - 1 });
-  }, CONTENDED_TRANSACTION);
+  await retryOnConflict(async () => {
+    const snapshot = await getCounterRef(backend, loginHash).get();
+    const count = snapshot.data()?.count ?? 0;
+    if (count > 0)
+      await writeIfUnchanged(backend.db.batch(), snapshot, { count: count - 1 }).commit();
+  });
 }
 
 export async function clearAttempts(backend: Backend, loginHash: string): Promise<void> {
