@@ -1,19 +1,18 @@
 import { omit } from 'es-toolkit';
+import * as z from 'zod';
 import { create } from 'zustand';
-import type { OrderDraft } from '@/domain/orders/draft';
+import { orderDraftSchema, type OrderDraft } from '@/domain/orders/draft';
 import type { Order, OrderTerms } from '@/domain/schemas/order';
 import type { Instrument } from '@/domain/schemas/security';
 import { userStorage } from '@/services/user-storage';
 import { createPersistedStore } from './persisted-store';
 
-interface DraftState {
+const draftsSchema = z.object({
   /** The edited fields: by security for a new order, and by order for a modification. */
-  drafts: Record<string, Partial<OrderDraft>>;
-}
-
-export const useDraftStore = createPersistedStore<DraftState>('drafts', userStorage, {
-  drafts: {},
+  drafts: z.record(z.string(), orderDraftSchema.partial()).default({}),
 });
+
+export const useDraftStore = createPersistedStore('drafts', userStorage, draftsSchema);
 
 export function getDraftKey(securityId: string, original?: Order): string {
   return original ? `order:${original.id}` : `security:${securityId}`;

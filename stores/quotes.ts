@@ -1,7 +1,8 @@
+import * as z from 'zod';
 import { create } from 'zustand';
 import { SECOND_MS } from '@/domain/limits';
 import { indexQuotes, mergeQuotes } from '@/domain/market/quotes';
-import type { Quote, QuoteMap } from '@/domain/schemas/quote';
+import { quoteSchema, type Quote, type QuoteMap } from '@/domain/schemas/quote';
 import { userStorage } from '@/services/user-storage';
 import { createPersistedStore } from './persisted-store';
 
@@ -17,9 +18,11 @@ interface QuoteState {
 export const useQuoteStore = create<QuoteState>(() => ({ quotes: new Map(), isDelayed: false }));
 
 /** The offline copy is a separate store, so that a tick does not serialise every quote. */
-const savedQuoteStore = createPersistedStore<{ quotes: Quote[] }>('quotes', userStorage, {
-  quotes: [],
-});
+const savedQuoteStore = createPersistedStore(
+  'quotes',
+  userStorage,
+  z.object({ quotes: z.array(quoteSchema).default([]) }),
+);
 let savedAt = 0;
 
 function saveQuotes(): void {

@@ -1,9 +1,10 @@
 import { noop } from 'es-toolkit';
 import { signInWithCustomToken, signOut as signOutOfFirebase } from 'firebase/auth';
+import * as z from 'zod';
 import { create } from 'zustand';
 import { AppError } from '@/domain/contracts/errors';
 import { MINUTE_MS, SESSION_IDLE_TIMEOUT_MS } from '@/domain/limits';
-import type { Session } from '@/domain/schemas/account';
+import { sessionSchema, type Session } from '@/domain/schemas/account';
 import { getServices } from '@/services/app-services';
 import { callOperation, setCallScope } from '@/services/callable';
 import { reportError } from '@/services/crash-reports';
@@ -15,10 +16,10 @@ import { useUserSettings } from './user-settings';
 
 const MAX_CLOCK_CORRECTION_MS = MINUTE_MS;
 
-interface SessionRecord {
-  session: Session | null;
-  lastActivityAt: number;
-}
+const sessionRecordSchema = z.object({
+  session: sessionSchema.nullable().default(null),
+  lastActivityAt: z.number().default(0),
+});
 
 interface AccessState {
   status: 'signedOut' | 'expired' | 'locked' | 'active';
@@ -33,10 +34,11 @@ const secureStorage: KeyValueStorage = {
   removeItem: (key) => getServices().device.secureStorage.removeItem(key),
 };
 
-export const useSessionStore = createPersistedStore<SessionRecord>('shaar.session', secureStorage, {
-  session: null,
-  lastActivityAt: 0,
-});
+export const useSessionStore = createPersistedStore(
+  'shaar.session',
+  secureStorage,
+  sessionRecordSchema,
+);
 export const useAccessStore = create<AccessState>(() => ({
   status: 'signedOut',
   shouldResume: false,

@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
-import type { Listing } from '@/domain/schemas/security';
+import * as z from 'zod';
+import { listingSchema, type Listing } from '@/domain/schemas/security';
 import { userStorage } from '@/services/user-storage';
 import { createPersistedStore } from './persisted-store';
 
@@ -8,24 +9,17 @@ export type HoldingSort = (typeof HOLDING_SORTS)[number];
 
 const MAX_RECENT_SEARCHES = 8;
 
-interface UserSettings {
-  accountId: string | null;
-  holdingSort: HoldingSort;
-  areBalancesHidden: boolean;
-  usesBiometrics: boolean;
-  recentSearches: Listing[];
+const userSettingsSchema = z.object({
+  accountId: z.string().nullable().default(null),
+  holdingSort: z.enum(HOLDING_SORTS).default('value'),
+  areBalancesHidden: z.boolean().default(false),
+  usesBiometrics: z.boolean().default(false),
+  recentSearches: z.array(listingSchema).default([]),
   /** Where to return after the session expired or locked. */
-  lastRoute: Href | null;
-}
-
-export const useUserSettings = createPersistedStore<UserSettings>('settings', userStorage, {
-  accountId: null,
-  holdingSort: 'value',
-  areBalancesHidden: false,
-  usesBiometrics: false,
-  recentSearches: [],
-  lastRoute: null,
+  lastRoute: z.custom<Href>().nullable().default(null),
 });
+
+export const useUserSettings = createPersistedStore('settings', userStorage, userSettingsSchema);
 
 export function addRecentSearch(listing: Listing): void {
   useUserSettings.setState(({ recentSearches }) => ({
