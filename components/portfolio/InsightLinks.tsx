@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-around',
     rowGap: SPACE.sm,
   },
-  link: { minWidth: '24%', alignItems: 'center', gap: SPACE.xs },
+  link: { minWidth: '24%', paddingHorizontal: SPACE.xxs, alignItems: 'center', gap: SPACE.xs },
 });

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Above this font scale the decorative leading icon gives its width to the text. */
+const MAX_FONT_SCALE_WITH_ICON = 1.4;
 
 export interface ListRowProps {
   title: string;
@@ -29,12 +32,13 @@ export function ListRow({
   hasDivider = true,
 }: ListRowProps): ReactNode {
   const borderBottomColor = usePalette().border;
+  const { fontScale } = useWindowDimensions();
   const Container = onPress ? Touchable : View;
   return (
     <View style={[styles.row, hasDivider && { borderBottomWidth: 1, borderBottomColor }]}>
       <Container onPress={onPress} style={styles.body}>
         <View style={styles.line}>
-          {leading}
+          {fontScale <= MAX_FONT_SCALE_WITH_ICON && leading}
           <View style={styles.columns}>
             <View style={styles.labels}>
               <Text variant="label">{title}</Text>

@@ -9,8 +9,14 @@ interface TextProps extends NativeTextProps {
   align?: TextAlignment;
 }
 
-/** Large figures are already legible, and at 200% they would not fit on one line. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { hero: 1, figure: 1.2, title: 1.4 };
+/** Headings and large figures are already legible, and at 200% they would not fit on one line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: 1,
+  figure: 1.2,
+  title: 1.4,
+  section: 1.5,
+  header: 1.3,
+};
 const DEFAULT_MAX_FONT_SCALE = 2;
 
 export function Text({ variant = 'body', tone, align, style, ...props }: TextProps): ReactNode {

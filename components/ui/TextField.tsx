@@ -29,7 +29,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
-  const { color, fontFamily, fontSize } = useTextStyle('input');
+  const { color, fontFamily, fontSize, writingDirection } = useTextStyle('input');
   // Unlike Text, TextInput does not mirror its alignment in a right-to-left layout.
   const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
   const [isFocused, setIsFocused] = useState(false);
@@ -70,6 +70,8 @@ export function TextField({
             styles.input,
             icon && styles.besideIcon,
             { color, fontFamily, fontSize, textAlign },
+            inputProps.value === '' && { writingDirection },
+            inputProps.style,
           ]}
         />
         {trailing}
@@ -85,7 +87,7 @@ export function TextField({
 }
 
 export function NumberField(props: TextFieldProps): ReactNode {
-  return <TextField inputMode="decimal" autoComplete="off" {...props} />;
+  return <TextField inputMode="decimal" autoComplete="off" style={styles.number} {...props} />;
 }
 
 const styles = StyleSheet.create({
@@ -99,5 +101,7 @@ const styles = StyleSheet.create({
     paddingEnd: SPACE.xs,
   },
   input: { flex: 1, minWidth: 0, minHeight: 50, outlineWidth: 0, outlineStyle: 'solid' },
+  // In a right-to-left paragraph, "12." would be drawn as ".12" while it is being typed.
+  number: { writingDirection: 'ltr' },
   besideIcon: { marginHorizontal: SPACE.sm },
 });

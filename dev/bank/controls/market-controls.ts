@@ -16,10 +16,10 @@ export const setPrice = defineControl(
   },
   (bank, { securityId, price, isRetroactive }) => {
     const { listing } = bank.market.getSecurity(securityId);
-    bank.market.overridePrice(listing.id, {
-      fromMs: isRetroactive ? 0 : bank.now(),
-      price: price ?? null,
-    });
+    // The entry at the current time makes the quote newer than any that was already published.
+    for (const fromMs of isRetroactive ? [0, bank.now()] : [bank.now()]) {
+      bank.market.overridePrice(listing.id, { fromMs, price: price ?? null });
+    }
   },
 );
 
