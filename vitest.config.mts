@@ -8,6 +8,15 @@ export default defineConfig({
       {
         resolve,
         test: {
+          name: 'release',
+          include: ['test/release/*.test.ts'],
+          testTimeout: 60_000,
+          hookTimeout: 1_800_000,
+        },
+      },
+      {
+        resolve,
+        test: {
           name: 'unit',
           include: ['test/unit/**/*.test.ts'],
           setupFiles: ['test/unit/setup.ts'],

@@ -1,13 +1,10 @@
 import Constants from 'expo-constants';
-import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
 import type { AppServices } from '@/services/app-services';
 import { createPhoneDevice } from '@/services/device/phone';
-import { createFirebaseClient } from '@/services/firebase';
-import { FIREBASE_OPTIONS, getLocalUrl, getPorts } from '../environment';
+import { getLocalUrl, getPorts } from '../environment';
 import { createBrowserDevice } from './browser-device';
+import { connectToEmulators } from './emulator-client';
 
 export function createDevServices(): AppServices {
   const isBrowser = Platform.OS === 'web';
@@ -16,14 +13,8 @@ export function createDevServices(): AppServices {
   );
   const ports = getPorts(Number(port));
   const device = isBrowser ? createBrowserDevice() : createPhoneDevice();
-
-  const firebase = createFirebaseClient(FIREBASE_OPTIONS, device.authPersistence);
-  connectAuthEmulator(firebase.auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(firebase.firestore, hostname, ports.firestore);
-  connectFunctionsEmulator(firebase.functions, hostname, ports.functions);
-
   return {
-    firebase,
+    firebase: connectToEmulators(hostname, ports, device.authPersistence),
     device,
     settings: {
       accountAppUrl: getLocalUrl(ports.bank),

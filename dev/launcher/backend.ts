@@ -34,11 +34,11 @@ export async function waitForUrl(url: string, signal: AbortSignal): Promise<void
 export async function startBackend(
   group: ProcessGroup,
   ports: Ports,
-  host: string = LOOPBACK,
+  { host = LOOPBACK, functionsEntry = 'dev/functions/index.ts' } = {},
 ): Promise<string> {
   await checkPrerequisites();
   await checkPortsAreFree(ports, host);
-  const directory = await prepareEmulatorProject(ports, host, group.signal);
+  const directory = await prepareEmulatorProject(ports, host, functionsEntry, group.signal);
   const logPath = relative('.', join(directory, 'emulators.log'));
   const log = createWriteStream(logPath);
   await once(log, 'open');

@@ -30,6 +30,7 @@ function buildEmulatorConfig(ports: Ports, host: string): object {
 export async function prepareEmulatorProject(
   ports: Ports,
   host: string,
+  functionsEntry: string,
   signal: AbortSignal,
 ): Promise<string> {
   const directory = resolve('.cache', `emulators-${ports.app}`);
@@ -49,7 +50,8 @@ export async function prepareEmulatorProject(
   });
 
   const bundler = await context({
-    entryPoints: ['dev/functions/index.ts'],
+    entryPoints: [functionsEntry],
+    tsconfig: 'tsconfig.json',
     outfile: join(functionsDirectory, 'dist/index.js'),
     bundle: true,
     platform: 'node',

@@ -29,7 +29,7 @@ async function runDevelopmentStack(group: ProcessGroup): Promise<void> {
   const ports = getPorts(readBasePort());
 
   console.log('Starting the emulators and the simulated bank…');
-  const logPath = await startBackend(group, ports, lan ? '0.0.0.0' : LOOPBACK);
+  const logPath = await startBackend(group, ports, { host: lan ? '0.0.0.0' : LOOPBACK });
   group.spawnProcess(
     'Expo',
     process.execPath,

@@ -10,7 +10,7 @@ import { CALLS_PER_MINUTE, MAX_REQUEST_BYTES } from '@/domain/limits';
 import { createLocalServer } from '../support/local-server';
 import { EMULATOR_TEST_PORTS } from '../support/ports';
 import { test } from './support/fixtures';
-import { prepareValidRequests } from './support/valid-requests';
+import { prepareValidRequests } from '../support/valid-requests';
 
 const shared = createLocalServer(EMULATOR_TEST_PORTS);
 const expired = await shared.signInCustomer();

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { LEUMI_ID } from '../support/builders';
 import { test } from './support/fixtures';
-import { prepareValidRequests } from './support/valid-requests';
+import { prepareValidRequests } from '../support/valid-requests';
 
 /** Off the tick grid, so that it can appear in a reply only as the real-time price. */
 const REALTIME_PRICE = '61.237891';

@@ -1,15 +1,13 @@
-import { deleteApp } from 'firebase/app';
-import { connectAuthEmulator, inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
-import { collection, connectFirestoreEmulator, onSnapshot } from 'firebase/firestore';
-import { connectFunctionsEmulator, httpsCallable } from 'firebase/functions';
+import { collection, onSnapshot } from 'firebase/firestore';
 import { expect, onTestFinished, test } from 'vitest';
-import { getFunctionUrl, getLocalUrl, FIREBASE_OPTIONS, LOOPBACK } from '@/dev/environment';
+import { getFunctionUrl } from '@/dev/environment';
 import { connectSimulatedBank } from '@/dev/functions/dependencies';
 import { createEmulatorBackend } from '@/dev/functions/emulator-backend';
 import { revokeExpiredSessions } from '@/functions/session/sessions';
-import { createFirebaseClient } from '@/services/firebase';
+import { callOperation } from '@/services/callable';
 import { connectBankControls } from '../support/bank-controls';
 import { buildTerms } from '../support/builders';
+import { signInNodeClient } from '../support/node-client';
 import { EMULATOR_TEST_PORTS as ports } from '../support/ports';
 
 // These tests go through the deployed functions, Firebase Auth and the rules together.
@@ -17,23 +15,9 @@ const runControl = connectBankControls(ports);
 const backend = createEmulatorBackend(ports, connectSimulatedBank(ports));
 
 async function signInClient() {
-  const { auth, firestore, functions } = createFirebaseClient(
-    FIREBASE_OPTIONS,
-    inMemoryPersistence,
-  );
-  onTestFinished(() => deleteApp(auth.app));
-  connectAuthEmulator(auth, getLocalUrl(ports.auth), { disableWarnings: true });
-  connectFirestoreEmulator(firestore, LOOPBACK, ports.firestore);
-  connectFunctionsEmulator(functions, LOOPBACK, ports.functions);
-  const callFunction = async (name, data) => (await httpsCallable(functions, name)(data)).data;
-
   const customer = await runControl('createCustomer');
-  const { customToken, session } = await callFunction('session', {
-    operation: 'signIn',
-    ...customer,
-    language: 'en',
-  });
-  await signInWithCustomToken(auth, customToken);
+  const { firestore, session, closeClient } = await signInNodeClient(ports, customer);
+  onTestFinished(closeClient);
 
   async function openListener(path) {
     const listener = { documentCounts: [], errorCode: null };
@@ -45,7 +29,7 @@ async function signInClient() {
     await expect.poll(() => listener.documentCounts).toHaveLength(1);
     return listener;
   }
-  return { ...customer, session, callFunction, openListener };
+  return { ...customer, session, openListener };
 }
 
 async function expireAndSweep({ session }) {
@@ -56,7 +40,7 @@ async function expireAndSweep({ session }) {
 }
 
 test.each([
-  ['sign-out', (client) => client.callFunction('session', { operation: 'signOut' })],
+  ['sign-out', () => callOperation('signOut', {})],
   ['the sweep', expireAndSweep],
 ])('an open listener gets nothing after %s', async (_title, endSession) => {
   const client = await signInClient();
@@ -73,9 +57,7 @@ test('a withdrawn entitlement ends real-time quotes in a live session', async ()
   const client = await signInClient();
   const listener = await client.openListener('detailQuotes');
   await runControl('setEntitlement', { customerId: client.customerId, realtimeQuotes: false });
-  await expect
-    .poll(async () => (await client.callFunction('market', { operation: 'watchBoard' })).delayed)
-    .toBe(true);
+  await expect.poll(async () => (await callOperation('watchBoard', {})).delayed).toBe(true);
   await backend.db.collection('detailQuotes').add({});
   await expect
     .poll(() => listener)
@@ -85,7 +67,7 @@ test('a withdrawn entitlement ends real-time quotes in a live session', async ()
 test('an order sent to submitOrder is filled through the signed feed', async () => {
   const client = await signInClient();
   const terms = buildTerms({ accountId: client.accountId, type: 'market', limitPrice: null });
-  const { order } = await client.callFunction('submitOrder', {
+  const { order } = await callOperation('submitOrder', {
     clientOrderKey: crypto.randomUUID(),
     terms,
   });

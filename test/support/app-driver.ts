@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect as baseExpect } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
 import { createInstance } from 'i18next';
 import { getLocalUrl } from '@/dev/environment';
@@ -12,6 +12,9 @@ export const PHONE_CONTEXT = {
   viewport: { width: 390, height: 844 },
   locale: 'en',
 };
+
+// The bench uses this driver outside the test runner, where the default timeout is too short.
+const expect = baseExpect.configure({ timeout: 30_000 });
 
 const i18n = createInstance({
   resources: { en: { translation: en }, he: { translation: he } },

@@ -1,16 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { buildTerms, LEUMI_ID } from '../../support/builders';
+import { buildTerms, LEUMI_ID } from './builders';
 
-/** Gives `customer` an open order and a virtual portfolio, and returns a valid request for each operation. */
-export async function prepareValidRequests(server, customer) {
-  const { accountId } = customer;
-  const securityId = LEUMI_ID;
-  const terms = buildTerms({ accountId, limitPrice: '49' });
+/** Returns a valid request for each session operation, in an order in which all can succeed. */
+export function buildValidRequests({ accountId, securityId, orderId, portfolioId, expiry }) {
+  const terms = buildTerms({ accountId, securityId, limitPrice: '49' });
   const marketTerms = { ...terms, type: 'market', limitPrice: null };
-  const orderId = (await customer.submitOrder(terms)).order.id;
-  const portfolioId = (await customer.createVirtualPortfolio()).id;
-  server.runCycles(1);
-  const expiry = server.gateway.getDerivativeSeries({})[0].expiries[0];
   return {
     reportActivity: { idleMs: 0 },
     getPortfolio: { accountId },
@@ -26,7 +20,7 @@ export async function prepareValidRequests(server, customer) {
     getFundCategories: {},
     getFunds: { categoryId: 'money-market' },
     getDerivativeSeries: {},
-    getDerivatives: { underlyingId: securityId, expiry, kind: 'call' },
+    getDerivatives: { underlyingId: LEUMI_ID, expiry, kind: 'call' },
     getRecommendations: {},
     quoteOrder: { terms: marketTerms, orderId: null },
     sizeOrder: { terms: marketTerms, budget: '5000' },
@@ -52,4 +46,19 @@ export async function prepareValidRequests(server, customer) {
     deleteVirtualPortfolio: { portfolioId },
     signOut: {},
   };
+}
+
+/** Gives a local server's customer the open order and the virtual portfolio that the requests name. */
+export async function prepareValidRequests(server, customer) {
+  const orderId = (await customer.submitOrder({ limitPrice: '49' })).order.id;
+  const portfolioId = (await customer.createVirtualPortfolio()).id;
+  server.runCycles(1);
+  const [expiry] = server.gateway.getDerivativeSeries({})[0].expiries;
+  return buildValidRequests({
+    accountId: customer.accountId,
+    securityId: LEUMI_ID,
+    orderId,
+    portfolioId,
+    expiry,
+  });
 }
