@@ -85,7 +85,7 @@ export function createSimulatedGateway(bank: Bank): SimulatedGateway {
         ),
     getPositions: (request) => {
       const account = getAccount(request);
-      return listPositions(market, account, bank.getCustomerTime(account)).map((position) => ({
+      return listPositions(market, account, bank.getFeedTime(request.delayed)).map((position) => ({
         ...position,
         availableQuantity: getAvailableQuantity(bank, account, position.security.id),
       }));

@@ -92,8 +92,9 @@ const trading = {
     reply: z.array(accountSchema),
   },
   getPositions: {
-    summary: 'Lists open positions, and positions closed today with quantity 0.',
-    request: z.object({ customerId, accountId }),
+    summary:
+      'Lists open positions, and those closed today with quantity 0. Quantities exclude any split that the requested feed has not reached.',
+    request: z.object({ customerId, accountId, delayed }),
     reply: z.array(accountPositionSchema),
   },
   getValueHistory: {
@@ -223,7 +224,8 @@ const trading = {
     summary: 'Pages through the orders of all customers and channels that changed after cursor.',
     request: z.object({ cursor: z.string().nullable(), limit: countSchema }),
     reply: z.object({
-      reports: z.array(orderReportSchema),
+      // An invalid report becomes null, so that it cannot hold up every other customer's orders.
+      reports: z.array(orderReportSchema.nullable().catch(null)),
       cursor: z.string(),
       hasMore: z.boolean(),
     }),

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { Quote, QuoteMap, Region } from '../schemas/quote';
 import type { Exchange } from '../schemas/security';
 
@@ -8,10 +9,14 @@ export function indexQuotes(quotes: readonly Quote[]): QuoteMap {
   return new Map(quotes.map((quote) => [quote.securityId, quote]));
 }
 
-/** A quote replaces an older one, or one of the same instant that lacks depth. */
+/** A quote replaces an older one, or one of the same instant with other or no depth. */
 export function isNewerQuote(incoming: Quote, stored: Quote | undefined): boolean {
   if (!stored || incoming.time > stored.time) return true;
-  return incoming.time === stored.time && Boolean(incoming.depth) && !stored.depth;
+  return (
+    incoming.time === stored.time &&
+    Boolean(incoming.depth) &&
+    !isEqual(incoming.depth, stored.depth)
+  );
 }
 
 /** Returns `stored` itself when no quote is newer, so that subscribers skip the update. */

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { difference } from 'es-toolkit';
 import { roundMoney, roundPrice, sumDecimals } from '../money/decimal';
 import type { Fill, Order, OrderReport } from '../schemas/order';
 import { listOrderFilters } from './status';
@@ -7,6 +8,7 @@ export interface OrderUpdate {
   order: Order;
   /** The fills added or corrected since the stored version. */
   fills: Fill[];
+  voidedFillIds: string[];
 }
 
 function deduplicateFills(fills: readonly Fill[]): Fill[] {
@@ -21,6 +23,7 @@ export function buildOrder(report: OrderReport): Order {
   const filledValue = sumDecimals(fills.map((fill) => Big(fill.price).times(fill.quantity)));
   return {
     ...report.order,
+    fillIds: fills.map(({ id }) => id),
     filledQty,
     filledValue: roundMoney(filledValue),
     avgFillPrice: fills.length > 0 ? roundPrice(Big(filledValue).div(filledQty)) : null,
@@ -35,8 +38,10 @@ export function planOrderUpdate(
 ): OrderUpdate | null {
   const storedVersion = stored?.version ?? 0;
   if (report.order.version <= storedVersion) return null;
+  const order = buildOrder(report);
   return {
-    order: buildOrder(report),
+    order,
+    voidedFillIds: difference(stored?.fillIds ?? [], order.fillIds),
     fills: deduplicateFills(report.fills).filter((fill) => fill.version > storedVersion),
   };
 }

@@ -1,5 +1,13 @@
 import Big from 'big.js';
-import { computeChangePct, sumDecimals, toDecimal, type Decimal } from '../money/decimal';
+import {
+  computeChangePct,
+  getMaximum,
+  getMinimum,
+  sumDecimals,
+  toDecimal,
+  ZERO,
+  type Decimal,
+} from '../money/decimal';
 import type { Benchmark, ValuePoint } from '../schemas/account';
 
 export interface Performance {
@@ -29,8 +37,10 @@ export function computePerformance(
   let growth = Big(1);
   let previousValue = first.value;
   for (const point of later) {
-    const invested = Big(previousValue).plus(point.netDeposits);
-    if (invested.gt(0)) growth = growth.times(point.value).div(invested);
+    // A deposit counts from the start of its day and a withdrawal at its end, so neither shrinks the base.
+    const invested = getMaximum(point.netDeposits, ZERO).plus(previousValue);
+    const endValue = Big(point.value).minus(getMinimum(point.netDeposits, ZERO));
+    if (invested.gt(0)) growth = growth.times(endValue).div(invested);
     returns.push(toDecimal(growth.minus(1).times(100).round(2)));
     previousValue = point.value;
   }

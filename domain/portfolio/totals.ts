@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { computePercent, getMaximum, toDecimal, ZERO, type Decimal } from '../money/decimal';
+import { computePercent, toDecimal, ZERO, type Decimal } from '../money/decimal';
 import { getRateSecurityId } from '../money/exchange-rate';
 import type { AccountPosition } from '../schemas/account';
 import type { Quote, QuoteMap } from '../schemas/quote';
@@ -29,13 +29,15 @@ function computeFigures(position: AccountPosition, quotes: QuoteMap): Figures | 
   const daily = computeDailyChange(position, quotes);
   if (!valuation || !daily) return null;
   const isFuture = position.security.type === 'future';
-  const netProceeds = isFuture ? ZERO : getMaximum(Big(position.baseNetPurchases).neg(), ZERO);
+  const saleProceeds = isFuture
+    ? ZERO
+    : Big(position.basePurchases).minus(position.baseNetPurchases);
   return {
     marketValue: Big(valuation.marketValue),
     unrealisedPnl: Big(valuation.unrealised.total),
     dailyChange: Big(daily.total),
-    // The capital invested today: the value at the previous close plus any net purchases.
-    dailyBase: Big(valuation.marketValue).minus(daily.total).plus(netProceeds),
+    // The capital invested today: the value at the previous close plus purchases.
+    dailyBase: Big(valuation.marketValue).minus(daily.total).plus(saleProceeds),
   };
 }
 

@@ -49,6 +49,7 @@ export const accountPositionSchema = positionSchema
     availableQuantity: decimalSchema.describe('Quantity less the units on open sell orders.'),
     previousQuantity: decimalSchema.describe('Quantity at the previous close.'),
     netPurchases: decimalSchema.describe("Today's purchases less sale proceeds, before fees."),
+    basePurchases: decimalSchema.describe("Today's purchases alone, in ILS."),
     baseNetPurchases: decimalSchema.describe("netPurchases in ILS, at each trade's rate."),
   })
   .meta({ id: 'AccountPosition' });
@@ -72,9 +73,7 @@ export const valuePointSchema = z
   .object({
     date: dateSchema,
     value: decimalSchema.describe('Securities plus cash at the end of the day, in ILS.'),
-    netDeposits: decimalSchema.describe(
-      'Deposits less withdrawals, effective at the start of the day.',
-    ),
+    netDeposits: decimalSchema.describe("The day's deposits less its withdrawals."),
     benchmarks: z.record(benchmarkSchema, decimalSchema).describe('Index levels at the same time.'),
   })
   .meta({ id: 'ValuePoint' });

@@ -110,7 +110,7 @@ export const orderReportSchema = z
   .object({
     customerId: idSchema,
     order: orderSnapshotSchema,
-    fills: z.array(fillSchema).describe('Every fill so far.'),
+    fills: z.array(fillSchema).describe('Every fill so far, except any that was voided.'),
   })
   .meta({ id: 'OrderReport' });
 export type OrderReport = z.infer<typeof orderReportSchema>;
@@ -119,6 +119,7 @@ export const orderFilterSchema = z.enum(['open', 'executed', 'cancelled', 'rejec
 export type OrderFilter = z.infer<typeof orderFilterSchema>;
 
 export const orderSchema = orderSnapshotSchema.extend({
+  fillIds: z.array(idSchema),
   filledQty: decimalSchema,
   filledValue: decimalSchema,
   avgFillPrice: decimalSchema.nullable(),

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 import type { CollectionReference } from 'firebase-admin/firestore';
 import { paths } from '@/domain/contracts/firestore-paths';
 import { QUOTE_LEASE_MS } from '@/domain/limits';
@@ -9,6 +9,8 @@ import { alertSchema, getAlertItemId, type Alert } from '@/domain/schemas/inbox'
 import type { Listing } from '@/domain/schemas/security';
 import type { Backend } from '../backend';
 import { addFormatVersion, privatePaths } from '../storage';
+
+const RENEWAL_PAGE_SIZE = 50;
 
 /** The server's indexed copy of an alert that has not fired. */
 export interface ArmedAlert extends Alert {
@@ -24,7 +26,7 @@ export function getArmedAlerts({ db }: Backend): CollectionReference<ArmedAlert>
 
 async function leaseQuotes({ trading }: Backend, alerts: readonly ArmedAlert[]): Promise<void> {
   for (const [channel, group] of Object.entries(groupBy(alerts, (alert) => alert.channel))) {
-    const securityIds = group.map(({ securityId }) => securityId);
+    const securityIds = uniq(group.map(({ securityId }) => securityId));
     await trading.subscribeQuotes({
       channel: channel as AlertChannel,
       securityIds,
@@ -86,14 +88,17 @@ export async function updateAlertChannels(
   );
 }
 
-/** Reads one alert per channel and security, however many alerts that security has. */
+/** Each page starts after the previous page's last security, which skips the rest of its alerts. */
 export async function renewAlertLeases(backend: Backend): Promise<void> {
-  const query = getArmedAlerts(backend).orderBy('channel').orderBy('securityId').limit(1);
-  const distinctAlerts: ArmedAlert[] = [];
-  let alert = (await query.get()).docs[0]?.data();
-  while (alert) {
-    distinctAlerts.push(alert);
-    alert = (await query.startAfter(alert.channel, alert.securityId).get()).docs[0]?.data();
-  }
-  await leaseQuotes(backend, distinctAlerts);
+  const query = getArmedAlerts(backend)
+    .orderBy('channel')
+    .orderBy('securityId')
+    .limit(RENEWAL_PAGE_SIZE);
+  let last: ArmedAlert | undefined;
+  do {
+    const page = await (last ? query.startAfter(last.channel, last.securityId) : query).get();
+    const alerts = page.docs.map((alert) => alert.data());
+    await leaseQuotes(backend, alerts);
+    last = alerts[RENEWAL_PAGE_SIZE - 1];
+  } while (last);
 }

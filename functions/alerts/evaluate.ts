@@ -5,6 +5,7 @@ import { alertKindSchema, getAlertItemId, type InboxItem } from '@/domain/schema
 import type { Quote } from '@/domain/schemas/quote';
 import type { Backend } from '../backend';
 import { addInboxItem, sendIfOptedIn } from '../inbox/inbox';
+import { applyCustomerAccess } from '../session/customer-access';
 import { hasErrorStatus } from '../storage';
 import { getArmedAlerts, type ArmedAlert } from './armed-alerts';
 
@@ -15,6 +16,12 @@ async function fireAlert(
   { time, delayed }: Quote,
 ): Promise<void> {
   const { userId, key, kind, threshold, security } = snapshot.data();
+  if (!delayed) {
+    // The event that withdrew the entitlement may have been dropped.
+    const customer = await backend.identity.getCustomer({ customerId: userId });
+    if (!customer.realtimeQuotes) return applyCustomerAccess(backend, customer);
+  }
+
   const item: InboxItem = {
     id: getAlertItemId(key),
     kind: 'alert',

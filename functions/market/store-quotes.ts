@@ -1,4 +1,3 @@
-import { isEqual, omit } from 'es-toolkit';
 import { paths } from '@/domain/contracts/firestore-paths';
 import type { DisplayChannel } from '@/domain/market/quote-channels';
 import { isNewerQuote } from '@/domain/market/quotes';
@@ -6,11 +5,7 @@ import type { Board, Quote } from '@/domain/schemas/quote';
 import type { Backend } from '../backend';
 import { addFormatVersion } from '../storage';
 
-function hasChanged(incoming: Quote, stored: Quote | undefined): boolean {
-  return !stored || !isEqual(omit(incoming, ['time']), omit(stored, ['time']));
-}
-
-/** Writes the quotes that are newer than, and different from, the stored ones. */
+/** Writes the quotes that are newer than the stored ones. The bank sends a quote only when it changes. */
 export async function storeQuotes(
   { db }: Backend,
   channel: DisplayChannel,
@@ -25,8 +20,7 @@ export async function storeQuotes(
       snapshots.map((snapshot) => [snapshot.id, snapshot.data() as Quote | undefined]),
     );
     for (const quote of quotes.map(addFormatVersion)) {
-      const stored = latest.get(quote.securityId);
-      if (!isNewerQuote(quote, stored) || !hasChanged(quote, stored)) continue;
+      if (!isNewerQuote(quote, latest.get(quote.securityId))) continue;
       latest.set(quote.securityId, quote);
       transaction.set(collection.doc(quote.securityId), quote);
     }

@@ -4,8 +4,8 @@ import { findChangeRefusal } from '@/domain/orders/status';
 import { orderTermsSchema } from '@/domain/schemas/order';
 import { recordAudit } from '../audit';
 import type { Backend } from '../backend';
-import type { Handler } from '../callables/context';
-import { ingestReport } from './ingest';
+import { assertAccountAccess, type Handler } from '../callables/context';
+import { getOrderRef, ingestReport } from './ingest';
 import { findOrderIssues } from './ticket';
 
 async function storeChangeReply(
@@ -20,6 +20,8 @@ async function storeChangeReply(
 export const cancelOrder: Handler<'cancelOrder'> = async (context, { orderId }) => {
   const { trading, customerId } = context;
   await recordAudit(context, { action: 'cancelOrder', userId: customerId, details: { orderId } });
+  const stored = (await getOrderRef(context, customerId, orderId).get()).data();
+  if (stored) assertAccountAccess(context, stored.accountId);
   return storeChangeReply(context, await trading.cancelOrder({ customerId, orderId }));
 };
 

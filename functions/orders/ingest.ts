@@ -38,13 +38,11 @@ async function storeReport(backend: Backend, report: OrderReport): Promise<Order
   const update = planOrderUpdate(stored, report);
   if (!update) return stored as Order;
 
-  const { order, fills } = update;
+  const { order, fills, voidedFillIds } = update;
+  const fillsRef = db.collection(paths.fills(customerId, order.id));
   const batch = writeIfUnchanged(db.batch(), snapshot, order);
-  for (const fill of fills)
-    batch.set(
-      db.collection(paths.fills(customerId, order.id)).doc(fill.id),
-      addFormatVersion(fill),
-    );
+  for (const fill of fills) batch.set(fillsRef.doc(fill.id), addFormatVersion(fill));
+  for (const fillId of voidedFillIds) batch.delete(fillsRef.doc(fillId));
   if (!stored && order.clientOrderKey) {
     const key = { customerId, clientOrderKey: order.clientOrderKey };
     batch.set(

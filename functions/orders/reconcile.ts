@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { MINUTE_MS } from '@/domain/limits';
 import { toInstant } from '@/domain/market/clock';
@@ -19,7 +20,9 @@ export async function reconcileOrders(backend: Backend): Promise<void> {
   let hasMore = true;
   while (hasMore) {
     const page = await backend.trading.listOrderChanges({ cursor, limit: PAGE_SIZE });
-    await pLimit(CONCURRENCY).map(page.reports, (report) => ingestReport(backend, report));
+    if (page.reports.includes(null))
+      backend.logger.error('Invalid report in the change log', { cursor });
+    await pLimit(CONCURRENCY).map(compact(page.reports), (report) => ingestReport(backend, report));
     ({ cursor, hasMore } = page);
     await cursorRef.set(addFormatVersion({ cursor }));
   }

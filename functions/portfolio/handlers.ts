@@ -7,10 +7,10 @@ import { fetchQuotes } from '../market/fetch-quotes';
 
 export const getPortfolio: Handler<'getPortfolio'> = async (context, { accountId }) => {
   assertAccountAccess(context, accountId);
-  const { trading, customerId } = context;
+  const { trading, customerId, delayed } = context;
   const [accounts, positions] = await Promise.all([
     trading.getAccounts({ customerId }),
-    trading.getPositions({ customerId, accountId }),
+    trading.getPositions({ customerId, accountId, delayed }),
   ]);
   const quotes = await fetchQuotes(
     context,

@@ -1,3 +1,4 @@
+import { isEqual, noop } from 'es-toolkit';
 import type { SignInReply } from '@/domain/contracts/app-operations';
 import type { Customer } from '@/domain/schemas/account';
 import { recordAudit } from '../audit';
@@ -99,9 +100,15 @@ export const resendCode: Handler<'resendCode'> = async (context, { challengeId, 
   return { outcome: 'codeRequired', challengeId: await sendCode(context, challenge, language) };
 };
 
-export const reportActivity: Handler<'reportActivity'> = async (context, { idleMs }) => ({
-  expiresAt: await extendSession(context, context.customerId, context.sessionId, idleMs),
-});
+export const reportActivity: Handler<'reportActivity'> = async (context, { idleMs }) => {
+  const { customerId, sessionId, accountIds, delayed } = context;
+  const expiresAt = await extendSession(context, customerId, sessionId, idleMs);
+  // Repairs a dropped "customer" event. During a bank outage the next report does it.
+  const customer = await context.identity.getCustomer({ customerId }).catch(noop);
+  if (customer && !isEqual([customer.accountIds, customer.realtimeQuotes], [accountIds, !delayed]))
+    await applyCustomerAccess(context, customer);
+  return { expiresAt };
+};
 
 export const signOut: Handler<'signOut'> = async (context) => {
   await revokeSession(context, context.sessionId);

@@ -16,9 +16,10 @@ async function fetchCopyableHoldings(
   accountId: string,
 ): Promise<Position[]> {
   assertAccountAccess(context, accountId);
-  const holdings = (
-    await context.trading.getPositions({ customerId: context.customerId, accountId })
-  ).filter(isCopyable);
+  const { trading, customerId, delayed } = context;
+  const holdings = (await trading.getPositions({ customerId, accountId, delayed })).filter(
+    isCopyable,
+  );
   if (holdings.length > MAX_VIRTUAL_POSITIONS) throw new AppError('positionLimit');
   return holdings;
 }

@@ -31,7 +31,7 @@ test.each(
   Object.entries({
     getCustomer: { customerId },
     getAccounts: { customerId },
-    getPositions: { customerId, accountId },
+    getPositions: { customerId, accountId, delayed: true },
     getValueHistory: { customerId, accountId, period: '1M', delayed: true },
     getYearSummary: { customerId, accountId },
     getExecutions: { customerId, accountId },
@@ -83,9 +83,9 @@ test('a wrong password and an unknown ID look alike', async () => {
 });
 
 test("another customer's account is not found", async () => {
-  await expect(gateway.getPositions({ customerId: 'another-customer', accountId })).rejects.toThrow(
-    'notFound',
-  );
+  await expect(
+    gateway.getPositions({ customerId: 'another-customer', accountId, delayed: true }),
+  ).rejects.toThrow('notFound');
 });
 
 test.each([true, false])(

@@ -74,3 +74,25 @@ test('without the entitlement, an order by amount is sized at the delayed price'
   server.runControl('setPrice', { securityId: LEUMI_ID, price: REALTIME_PRICE });
   expect(await customer.callOperation('sizeOrder', sizeOrder)).toEqual({ quantity: '99' });
 });
+
+test("a split that the delayed feed has not reached leaves a holding's value unchanged", async ({
+  server,
+}) => {
+  const customer = await server.signInCustomer({
+    hasDelayedQuotes: true,
+    holdings: [{ securityId: LEUMI_ID, quantity: '100' }],
+  });
+  server.runControl('splitSecurity', { securityId: LEUMI_ID, ratio: '4' });
+  expect((await customer.callOperation('getPortfolio', customer)).holdings).toMatchObject([
+    { marketValue: '5000' },
+  ]);
+});
+
+test('an activity report applies a withdrawn entitlement whose event was dropped', async ({
+  server,
+  customer,
+}) => {
+  server.runControl('setEntitlement', { ...customer, realtimeQuotes: false });
+  await customer.callOperation('reportActivity', { idleMs: 0 });
+  expect((await customer.callOperation('watchBoard')).delayed).toBe(true);
+});

@@ -65,13 +65,12 @@ test('a deleted alert does not fire', async ({ server, customer }) => {
   expect(await readInbox(server, customer)).toEqual([]);
 });
 
-test('after the entitlement is withdrawn, an alert fires 15 minutes late, with no session', async ({
+test('after the entitlement is withdrawn, an alert fires 15 minutes late, even if the event was dropped', async ({
   server,
   customer,
 }) => {
   await armAlert(server, customer);
   server.runControl('setEntitlement', { ...customer, realtimeQuotes: false });
-  await server.sendEvents([{ type: 'customer', customerId: customer.customerId }]);
   await publishPrice(server, '56', 14);
   expect(await readInbox(server, customer)).toEqual([]);
   await publishPrice(server, '60', 2);

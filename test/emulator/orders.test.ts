@@ -154,3 +154,14 @@ test('sign-ins and order commands are audited with their request ids', async ({
   );
   expect(audited).toHaveLength(3);
 });
+
+test('an invalid report does not stop reconciliation', async ({ server, customer }) => {
+  const [invalid, valid] = range(2).map(() =>
+    server.runControl('placeBranchOrder', { ...buildTerms(), ...customer }),
+  );
+  invalid.security = { ...invalid.security, currency: 'JPY' };
+  await runMaintenance(server.backend);
+  expect(await server.readCollection(`users/${customer.customerId}/orders`)).toMatchObject([
+    { id: valid.id },
+  ]);
+});

@@ -154,6 +154,7 @@ export function buildAccountPosition(overrides = {}) {
     availableQuantity: quantity,
     previousQuantity: quantity,
     netPurchases: '0',
+    basePurchases: '0',
     baseNetPurchases: '0',
     ...overrides,
   };

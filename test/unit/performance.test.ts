@@ -22,6 +22,12 @@ test('a deposit mid-period is not a gain', () => {
   });
 });
 
+test('withdrawing everything after a 1% fall is a 1% loss', () => {
+  expect(
+    computePerformance([buildPoint('10000'), buildPoint('0', '-9900')], 'ta125').returns,
+  ).toEqual(['0', '-1']);
+});
+
 test('a withdrawal is not a loss', () => {
   expect(
     computePerformance([buildPoint('10000'), buildPoint('4000', '-6000')], 'ta125').returns,

@@ -83,6 +83,31 @@ test('a position sold out today still counts in the daily change', () => {
   ).toMatchObject({ marketValue: '0', dailyChange: '50', dailyChangePct: '10' });
 });
 
+test('the daily percentage of a same-day round trip is measured against the purchase', () => {
+  const position = buildAccountPosition({
+    quantity: '0',
+    previousQuantity: '0',
+    basePurchases: '10000',
+    netPurchases: '100',
+    baseNetPurchases: '100',
+  });
+  expect(createTotalsSelector([position])(buildQuoteMap({ [LEUMI_ID]: ['99'] }))).toMatchObject({
+    dailyChange: '-100',
+    dailyChangePct: '-1',
+  });
+});
+
+test('depth carried over a list quote gives way to the real depth of the same instant', () => {
+  const buildDepth = (price) => ({ bids: [{ price, size: 1 }], asks: [] });
+  const time = '2027-01-07T15:30:00.000Z';
+  const quotes = mergeQuotes(new Map(), [
+    buildQuote({ depth: buildDepth('49') }),
+    buildQuote({ time }),
+    buildQuote({ time, depth: buildDepth('54') }),
+  ]);
+  expect(quotes.get(LEUMI_ID).depth).toEqual(buildDepth('54'));
+});
+
 test('cost 200 and value 300 is a 50% gain', () => {
   const position = buildAccountPosition({ avgCost: '20', baseCost: '200' });
   expect(

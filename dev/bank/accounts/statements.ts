@@ -4,7 +4,7 @@ import { DAY_MS } from '@/domain/limits';
 import { addCalendarDays, toInstant, toLocalDate } from '@/domain/market/clock';
 import { TA_125_ID } from '@/domain/market/quotes';
 import { roundMoney, roundPrice, sumDecimals, toDecimal, ZERO } from '@/domain/money/decimal';
-import { getSignedQuantity, type CostBasis } from '@/domain/portfolio/position';
+import { getSignedQuantity, type CostBasis, type Trade } from '@/domain/portfolio/position';
 import { isOpenPosition } from '@/domain/portfolio/valuation';
 import type {
   AccountPosition,
@@ -26,6 +26,14 @@ export function listTrades({ entries }: Account): TradeEntry[] {
   return entries.filter((entry) => entry.kind === 'trade');
 }
 
+function sumBaseValues(trades: readonly Trade[]): string {
+  return roundPrice(
+    sumDecimals(
+      trades.map((trade) => getSignedQuantity(trade).times(trade.price).times(trade.rate)),
+    ),
+  );
+}
+
 export function listPositions(
   market: Market,
   account: Account,
@@ -35,7 +43,12 @@ export function listPositions(
     listTrades(account).filter((trade) => trade.timeMs > timeMs - RECENT_TRADE_WINDOW_MS),
     ({ security }) => security.id,
   );
-  return [...account.positions].flatMap(([securityId, basis]) => {
+  return [...account.positions].flatMap(([securityId, currentBasis]) => {
+    const laterSplitRatio = market.getSplitRatio(securityId, timeMs, Infinity);
+    const basis =
+      laterSplitRatio === 1
+        ? currentBasis
+        : applySplit(currentBasis, roundPrice(Big(1).div(laterSplitRatio)));
     const security = market.getSecurity(securityId).listing;
     const previousCloseMs = market.getPreviousCloseTime(security, timeMs);
     const trades = (recentTrades[securityId] ?? [])
@@ -46,7 +59,7 @@ export function listPositions(
     const tradedQuantity = sumDecimals(
       trades.map((trade) =>
         getSignedQuantity(trade).times(
-          market.getSplitRatio(securityId, Date.parse(trade.time), Infinity),
+          market.getSplitRatio(securityId, Date.parse(trade.time), timeMs),
         ),
       ),
     );
@@ -57,11 +70,8 @@ export function listPositions(
       netPurchases: roundPrice(
         sumDecimals(trades.map((trade) => getSignedQuantity(trade).times(trade.price))),
       ),
-      baseNetPurchases: roundPrice(
-        sumDecimals(
-          trades.map((trade) => getSignedQuantity(trade).times(trade.price).times(trade.rate)),
-        ),
-      ),
+      basePurchases: sumBaseValues(trades.filter(({ side }) => side === 'buy')),
+      baseNetPurchases: sumBaseValues(trades),
     };
   });
 }
@@ -110,7 +120,8 @@ export function buildValueHistory(
     );
     for (const entry of entries) {
       cash = cash.plus(entry.cashChange);
-      if ('basis' in entry) positions.set(entry.security.id, entry.basis);
+      const isAheadOfPrices = entry.kind === 'split' && entry.timeMs > priceTimeMs;
+      if ('basis' in entry && !isAheadOfPrices) positions.set(entry.security.id, entry.basis);
     }
     const timeMs = Math.min(endMs, priceTimeMs);
     points.push({
