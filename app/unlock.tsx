@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Welcome } from '@/components/session/Welcome';
@@ -10,8 +10,11 @@ import { expireSession, unlockSession } from '@/stores/session';
 
 export default function UnlockScreen(): ReactNode {
   const { t } = useTranslation();
-  const prompt = t('unlock.prompt');
-  useEffect(() => void unlockSession(prompt), [prompt]);
+  const requestUnlock = useCallback(
+    () => void unlockSession(t('unlock.prompt'), t('common.cancel')),
+    [t],
+  );
+  useEffect(requestUnlock, [requestUnlock]);
   return (
     <Page>
       <ScrollBody>
@@ -20,7 +23,7 @@ export default function UnlockScreen(): ReactNode {
         </View>
       </ScrollBody>
       <Footer>
-        <Button label={t('unlock.submit')} onPress={() => void unlockSession(prompt)} />
+        <Button label={t('unlock.submit')} onPress={requestUnlock} />
         <TextButton label={t('unlock.usePassword')} onPress={expireSession} />
       </Footer>
     </Page>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useAccessStore } from '@/stores/session';
 import { useTextStyle } from './useTextStyle';
 import { usePalette, useSchemeName } from './useTheme';
 
@@ -44,7 +45,11 @@ export function useOptionSheet(): (title: string, options: readonly SheetOption[
           paddingBottom: bottom + SPACE.sm,
         },
       },
-      (index) => options[index ?? options.length]?.onSelect(),
+      (index) => {
+        // The native iOS sheet stays open above the unlock and sign-in screens.
+        if (index !== undefined && useAccessStore.getState().status === 'active')
+          options[index]?.onSelect();
+      },
     );
   };
 }

@@ -1,24 +1,19 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
 import Big from 'big.js';
-import { router } from 'expo-router';
 import { limit, orderBy } from 'firebase/firestore';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { paths } from '@/domain/contracts/firestore-paths';
-import { SECOND_MS } from '@/domain/limits';
 import { formatNumber, isolateText } from '@/domain/money/format';
 import type { Order } from '@/domain/schemas/order';
 import { listenToCollection } from '@/services/listeners';
 import { queryClient } from '@/services/query-client';
 import { showToast } from '@/stores/overlays';
-import { resolveSubmission, useSubmissionStore } from '@/stores/submission';
 import { useFormat } from './useFormat';
 import { cacheOrder, orderKeys } from './useOrders';
 import { accountKeys } from './usePortfolio';
 import { useSession } from './useSession';
 
 const RECENT_ORDER_COUNT = 10;
-const RESOLVE_INTERVAL_MS = 2 * SECOND_MS;
 
 /** An order that re-enters the recent list counts only when its last event was a fill. */
 function hasNewFill(order: Order, previous: Order | undefined): boolean {
@@ -74,24 +69,4 @@ export function useOrderUpdates(): void {
       },
     );
   }, [userId]);
-}
-
-/** Polls an order whose outcome is unknown, and opens the result once there is one. */
-export function useSubmissionResolution(): void {
-  const clientOrderKey = useSubmissionStore(({ submission }) =>
-    submission?.result?.outcome === 'unknown' ? submission.clientOrderKey : null,
-  );
-  useQuery({
-    queryKey: ['submission', clientOrderKey],
-    queryFn: clientOrderKey
-      ? async () => {
-          const { outcome } = await resolveSubmission(clientOrderKey);
-          if (outcome !== 'unknown') router.navigate('/order-result');
-          return outcome;
-        }
-      : skipToken,
-    // The first poll waits one interval, which lets a request that is still in flight arrive.
-    initialData: 'unknown',
-    refetchInterval: RESOLVE_INTERVAL_MS,
-  });
 }

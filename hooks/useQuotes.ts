@@ -1,10 +1,11 @@
 import { uniq } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import type { QuoteView } from '@/domain/market/quote-channels';
 import type { Decimal } from '@/domain/money/decimal';
 import type { Quote } from '@/domain/schemas/quote';
 import { subscribeToQuotes } from '@/services/quote-feed';
+import { setFeedFailure } from '@/stores/connection';
 import { receiveQuotes, useQuoteStore } from '@/stores/quotes';
 import { useIsOnline } from './useConnection';
 import { useSession } from './useSession';
@@ -27,10 +28,12 @@ export function useQuoteFeed(securityIds: readonly string[], view: QuoteView): v
   const { realtimeQuotes } = useSession();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
+  const feedId = useId();
   const joinedIds = uniq(securityIds).sort().join(',');
 
   useEffect(() => {
     if (!isFocused || !isOnline || joinedIds === '') return undefined;
+    const onFailureChange = (isFailing: boolean): void => setFeedFailure(feedId, isFailing);
     let unsubscribe: (() => void) | undefined;
     const timer = setTimeout(() => {
       unsubscribe = subscribeToQuotes({
@@ -38,13 +41,15 @@ export function useQuoteFeed(securityIds: readonly string[], view: QuoteView): v
         view,
         realtimeQuotes,
         onQuotes: receiveQuotes,
+        onFailureChange,
       });
     }, SUBSCRIBE_DEBOUNCE_MS);
     return () => {
       clearTimeout(timer);
       unsubscribe?.();
+      onFailureChange(false);
     };
-  }, [isFocused, isOnline, joinedIds, view, realtimeQuotes]);
+  }, [feedId, isFocused, isOnline, joinedIds, view, realtimeQuotes]);
 }
 
 /** Keeps a window of a list's rows live, and returns a setter for the first visible row's index. */

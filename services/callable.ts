@@ -28,22 +28,27 @@ function toAppError(error: FunctionsError): AppError {
   );
 }
 
+async function sendRequest(operation: OperationName, request: object): Promise<unknown> {
+  const { auth, functions } = getServices().firebase;
+  // After a failed token refresh the SDK would call without a token, which ends a valid session.
+  if (currentScope) await auth.authStateReady().then(() => auth.currentUser?.getIdToken());
+  return (
+    await httpsCallable(functions, appOperations[operation].callable)({ operation, ...request })
+  ).data;
+}
+
 export async function callOperation<Name extends OperationName>(
   operation: Name,
   request: OperationRequest<Name>,
 ): Promise<OperationReply<Name>> {
   const scope = currentScope;
-  const callFunction = httpsCallable<object, OperationReply<Name>>(
-    getServices().firebase.functions,
-    appOperations[operation].callable,
-  );
-  const { data } = await enforceTimeout(
-    callFunction({ operation, ...request }).catch((error: FunctionsError) => {
+  const reply = await enforceTimeout(
+    sendRequest(operation, request).catch((error: FunctionsError) => {
       const appError = toAppError(error);
       if (appError.code === 'sessionExpired' && scope === currentScope) scope?.onSessionExpired();
       throw appError;
     }),
   );
   if (scope !== currentScope) throw new AppError('sessionExpired');
-  return data;
+  return reply as OperationReply<Name>;
 }

@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { attempt, chunk, delay, range } from 'es-toolkit';
 import type { OperationReply } from '@/domain/contracts/app-operations';
 import { FORMAT_VERSION } from '@/domain/limits';
 import type { Listing } from '@/domain/schemas/security';
 import { createSecuritySearch, type SecuritySearch } from '@/domain/search/security-search';
+import { getServices } from './app-services';
 import { callOperation } from './callable';
 import { reportError } from './crash-reports';
 
@@ -13,13 +13,13 @@ export type CatalogueManifest = Omit<CataloguePage, 'listings'>;
 const INDEX_BATCH_SIZE = 50;
 const MAX_BLOCKING_MS = 12;
 
-function getPageKey(pageIndex: number): string {
-  return `shaar.catalogue.${pageIndex}`;
+function getPageFileName(pageIndex: number): string {
+  return `catalogue-${pageIndex}.json`;
 }
 
 /** Returns null for a page that is missing, damaged or of another format. */
 async function readStoredPage(pageIndex: number): Promise<CataloguePage | null> {
-  const json = await AsyncStorage.getItem(getPageKey(pageIndex));
+  const json = await getServices().device.fileCache.getItem(getPageFileName(pageIndex));
   const [, page] = attempt(
     () => JSON.parse(json ?? '') as (CataloguePage & { formatVersion: number }) | null,
   );
@@ -32,10 +32,12 @@ async function downloadPage(
 ): Promise<CataloguePage> {
   const page = await callOperation('getCataloguePage', { pageIndex, knownVersion });
   if (page.version !== knownVersion)
-    await AsyncStorage.setItem(
-      getPageKey(pageIndex),
-      JSON.stringify({ ...page, formatVersion: FORMAT_VERSION }),
-    ).catch(reportError);
+    await getServices()
+      .device.fileCache.setItem(
+        getPageFileName(pageIndex),
+        JSON.stringify({ ...page, formatVersion: FORMAT_VERSION }),
+      )
+      .catch(reportError);
   return page;
 }
 

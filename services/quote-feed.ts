@@ -19,6 +19,8 @@ interface QuoteSubscription {
   view: QuoteView;
   realtimeQuotes: boolean;
   onQuotes: (quotes: Quote[]) => void;
+  /** Reports whether the lease or a listener is currently failing. */
+  onFailureChange: (isFailing: boolean) => void;
 }
 
 /** Holds a lease on the quotes, so that the server writes them, and listens to their documents. */
@@ -27,16 +29,31 @@ export function subscribeToQuotes({
   view,
   realtimeQuotes,
   onQuotes,
+  onFailureChange,
 }: QuoteSubscription): () => void {
   const controller = new AbortController();
 
-  function renewLease(): void {
-    for (const ids of chunk(securityIds, MAX_QUOTES_PER_REQUEST)) {
-      retry(() => callOperation('watchQuotes', { view, securityIds: ids }), {
-        ...LEASE_RETRY,
-        signal: controller.signal,
-      }).then(({ quotes }) => onQuotes(quotes), noop);
+  const failures = { lease: false, listener: false };
+
+  function setFailure(source: keyof typeof failures, isFailing: boolean): void {
+    if (controller.signal.aborted || failures[source] === isFailing) return;
+    failures[source] = isFailing;
+    onFailureChange(failures.lease || failures.listener);
+  }
+
+  async function requestLease(): Promise<void> {
+    try {
+      for (const ids of chunk(securityIds, MAX_QUOTES_PER_REQUEST))
+        onQuotes((await callOperation('watchQuotes', { view, securityIds: ids })).quotes);
+      setFailure('lease', false);
+    } catch (error) {
+      setFailure('lease', true);
+      throw error;
     }
+  }
+
+  function renewLease(): void {
+    retry(requestLease, { ...LEASE_RETRY, signal: controller.signal }).catch(noop);
   }
   renewLease();
   const renewalTimer = setInterval(renewLease, LEASE_RENEWAL_MS);
@@ -44,7 +61,11 @@ export function subscribeToQuotes({
   const path = paths.quotes(getDisplayChannel(view, realtimeQuotes));
   const unsubscribers = chunk(securityIds, MAX_IN_FILTER_SIZE).map((ids) =>
     listenToCollection(path, [where(documentId(), 'in', ids)], {
-      next: (snapshot) => onQuotes(snapshot.docs.map((document) => document.data() as Quote)),
+      next: (snapshot) => {
+        setFailure('listener', false);
+        onQuotes(snapshot.docs.map((document) => document.data() as Quote));
+      },
+      error: () => setFailure('listener', true),
     }),
   );
 

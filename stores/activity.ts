@@ -11,6 +11,7 @@ const REPORT_INTERVAL_MS = MINUTE_MS;
 const IDLE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 const BACKGROUND_LOCK_TIMEOUT_MS = 30 * SECOND_MS;
 
+let backgroundedAt = Infinity;
 let reportedAt = 0;
 let reportTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -46,17 +47,19 @@ function lockIfEnabled(): void {
   useAccessStore.setState({ status: 'locked' });
 }
 
+function handleForeground(): void {
+  expireIfIdle();
+  if (Date.now() - backgroundedAt >= BACKGROUND_LOCK_TIMEOUT_MS) lockIfEnabled();
+  backgroundedAt = Infinity;
+}
+
 /** Timers stop in the background, so idle time is also checked on return to the foreground. */
 export function watchIdleTime(): () => void {
-  let backgroundedAt = Infinity;
+  handleForeground();
   const timer = setInterval(expireIfIdle, IDLE_CHECK_INTERVAL_MS);
   const subscription = AppState.addEventListener('change', (state) => {
     if (state === 'background') backgroundedAt = Date.now();
-    if (state === 'active') {
-      expireIfIdle();
-      if (Date.now() - backgroundedAt >= BACKGROUND_LOCK_TIMEOUT_MS) lockIfEnabled();
-      backgroundedAt = Infinity;
-    }
+    if (state === 'active') handleForeground();
     focusManager.setFocused(state === 'active');
   });
   return () => {

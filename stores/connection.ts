@@ -1,6 +1,6 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
-import { debounce } from 'es-toolkit';
+import { debounce, union, without } from 'es-toolkit';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { create } from 'zustand';
 import { paths } from '@/domain/contracts/firestore-paths';
@@ -15,14 +15,21 @@ const DISCONNECT_TIMEOUT_MS = 3 * SECOND_MS;
 interface ConnectionState {
   hasNetwork: boolean;
   isServerReachable: boolean;
-  isFeedStale: boolean;
+  /** The heartbeat and quote subscriptions that have stopped delivering. */
+  failingFeedIds: string[];
 }
 
 export const useConnectionStore = create<ConnectionState>(() => ({
   hasNetwork: true,
   isServerReachable: true,
-  isFeedStale: false,
+  failingFeedIds: [],
 }));
+
+export function setFeedFailure(feedId: string, isFailing: boolean): void {
+  useConnectionStore.setState(({ failingFeedIds }) => ({
+    failingFeedIds: isFailing ? union(failingFeedIds, [feedId]) : without(failingFeedIds, feedId),
+  }));
+}
 
 export function selectIsOnline({ hasNetwork, isServerReachable }: ConnectionState): boolean {
   return hasNetwork && isServerReachable;
@@ -43,7 +50,7 @@ export function watchNetwork(): void {
 
 export function watchHeartbeat(): () => void {
   const scheduleStaleFeed = debounce(
-    () => useConnectionStore.setState({ isFeedStale: true }),
+    () => setFeedFailure(paths.heartbeat, true),
     STALE_FEED_TIMEOUT_MS,
   );
   const scheduleDisconnect = debounce(
@@ -53,7 +60,8 @@ export function watchHeartbeat(): () => void {
 
   function markConnected(): void {
     scheduleDisconnect.cancel();
-    useConnectionStore.setState({ isServerReachable: true, isFeedStale: false });
+    useConnectionStore.setState({ isServerReachable: true });
+    setFeedFailure(paths.heartbeat, false);
   }
 
   scheduleStaleFeed();

@@ -101,8 +101,8 @@ export async function restoreSession(): Promise<void> {
 }
 
 /** Biometrics never create a session; they only reopen one that is still valid. */
-export async function unlockSession(prompt: string): Promise<void> {
-  const isAuthenticated = await getServices().device.authenticateUser(prompt);
+export async function unlockSession(prompt: string, cancelLabel: string): Promise<void> {
+  const isAuthenticated = await getServices().device.authenticateUser(prompt, cancelLabel);
   if (hasIdledOut()) return expireSession();
   if (isAuthenticated && useAccessStore.getState().status === 'locked')
     useAccessStore.setState({ status: 'active', shouldResume: true });

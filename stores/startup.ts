@@ -20,7 +20,6 @@ async function restoreLanguage(): Promise<void> {
 /** Loads everything that the first screen needs from the device, without the network. */
 export async function restoreApp(): Promise<void> {
   watchNetwork();
-  getServices().device.protectAppSwitcher().catch(reportError);
   await Promise.all([restoreLanguage(), restoreSession()].map((step) => step.catch(reportError)));
   useStartupStore.setState({ isRestored: true });
 }

@@ -22,9 +22,10 @@ export interface Submission {
   errorCode?: ErrorCode;
 }
 
-export const useSubmissionStore = create<{ submission: Submission | null }>(() => ({
-  submission: null,
-}));
+export const useSubmissionStore = create<{
+  submission: Submission | null;
+  hasUnseenResult: boolean;
+}>(() => ({ submission: null, hasUnseenResult: false }));
 
 export function isUnresolved(submission: Submission | null): boolean {
   return (
@@ -41,6 +42,7 @@ async function applyResult(
   if (submission?.clientOrderKey !== clientOrderKey || !isUnresolved(submission)) return;
   useSubmissionStore.setState({
     submission: { ...submission, result, errorCode: errorCode ?? submission.errorCode },
+    hasUnseenResult: result.outcome !== 'unknown',
   });
   if (result.outcome === 'placed') {
     setCrashTag('orderNumber', result.order.orderNumber);

@@ -18,7 +18,7 @@ export function unloadUserData(): void {
   useUserSettings.setState(useUserSettings.getInitialState());
   useDraftStore.setState(useDraftStore.getInitialState());
   useReviewStore.setState({ review: null });
-  useSubmissionStore.setState({ submission: null });
+  useSubmissionStore.setState(useSubmissionStore.getInitialState());
   hideToast();
   answerConfirmation(false);
   setCrashTag('userId', undefined);

@@ -1,3 +1,4 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SessionEffects } from '@/components/shell/SessionEffects';
@@ -14,7 +15,9 @@ export default function MainLayout(): ReactNode {
   if (!session) return null;
   return (
     <SessionContext value={session}>
-      <Stack screenOptions={screenOptions} />
+      <ActionSheetProvider>
+        <Stack screenOptions={screenOptions} />
+      </ActionSheetProvider>
       <SessionEffects />
     </SessionContext>
   );

@@ -21,7 +21,7 @@ export function BiometricsSwitch(): ReactNode {
     staleTime: 0,
   });
   const change = useCommand(async (isOn: boolean) => {
-    if (!isOn || (await device.authenticateUser(t('settings.biometrics'))))
+    if (!isOn || (await device.authenticateUser(t('settings.biometrics'), t('common.cancel'))))
       useUserSettings.setState({ usesBiometrics: isOn });
   });
   return (

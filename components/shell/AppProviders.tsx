@@ -1,11 +1,10 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { LocaleProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { MAX_COLUMN_WIDTH, PALETTES } from '@/constants/theme';
@@ -29,9 +28,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
               <KeyboardProvider>
                 <WindowRoot style={layout.fill}>
                   <StatusBar style={schemeName === 'dark' ? 'light' : 'dark'} />
-                  <ActionSheetProvider>
-                    <View style={layout.fill}>{children}</View>
-                  </ActionSheetProvider>
+                  {children}
                 </WindowRoot>
               </KeyboardProvider>
             </GestureHandlerRootView>

@@ -1,7 +1,8 @@
 import { useCataloguePrefetch } from '@/hooks/useCatalogue';
-import { useOrderUpdates, useSubmissionResolution } from '@/hooks/useOrderUpdates';
+import { useOrderUpdates } from '@/hooks/useOrderUpdates';
 import { useRouteResume } from '@/hooks/useRouteResume';
 import { useSessionSync } from '@/hooks/useSessionSync';
+import { useSubmissionResolution } from '@/hooks/useSubmissionResolution';
 
 /** A leaf component, so that these hooks' updates do not re-render the navigator. */
 export function SessionEffects(): null {

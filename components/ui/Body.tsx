@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/theme';
@@ -25,6 +25,8 @@ export function ListBody<Item>(
     <FlashList
       contentContainerStyle={layout.content}
       keyboardShouldPersistTaps="handled"
+      // In a browser this mode would also react to scrolling by code, and blur the search field.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       // The default keeps the old first row in view, which would hide a new row or a new sort.
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/useTheme';
 import { TextButton, type ActionProps } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -22,12 +23,13 @@ interface NoticeProps {
 
 export function Notice({ message, tone, icon, action }: NoticeProps): ReactNode {
   const backgroundColor = usePalette().tints[tone];
+  useAnnouncement(tone === 'loss' ? message : null);
   return (
     <View style={[layout.row, styles.notice, { backgroundColor }]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} tone={tone} />
       <Text
         role={tone === 'loss' ? 'alert' : 'status'}
-        aria-live="polite"
+
         variant="chip"
         tone={tone}
         style={styles.message}

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getErrorCode } from '@/domain/contracts/errors';
-import { useIsOnline } from '@/hooks/useConnection';
+import { useIsFeedStale, useIsOnline } from '@/hooks/useConnection';
 import { useFormat } from '@/hooks/useFormat';
 import type { Resource } from '@/hooks/useLiveResource';
-import { useConnectionStore } from '@/stores/connection';
 import { layout } from './layout';
 import { MessageState } from './MessageState';
 import { Notice } from './Notice';
@@ -84,7 +83,7 @@ export function ResourceView<Data>({
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const isOnline = useIsOnline();
-  const isFeedStale = useConnectionStore((state) => state.isFeedStale);
+  const isFeedStale = useIsFeedStale();
   const { data, error, dataUpdatedAt } = resource;
   if (data === undefined)
     return isOnline ? <MissingData resource={resource} /> : (offlineFallback ?? <OfflineState />);

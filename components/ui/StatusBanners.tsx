@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/useConnection';
+import { useIsFeedStale, useIsOnline } from '@/hooks/useConnection';
 import { useLanguage } from '@/hooks/useTheme';
 import { getServices } from '@/services/app-services';
-import { useConnectionStore } from '@/stores/connection';
 import { useQuoteStore } from '@/stores/quotes';
 import { useSubmissionStore } from '@/stores/submission';
 import { Badge } from './Badge';
@@ -17,7 +16,7 @@ import { Text } from './Text';
 export function StatusBanners({ showsPrices }: { showsPrices: boolean }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isFeedStale = useConnectionStore((state) => state.isFeedStale && isOnline && showsPrices);
+  const isFeedStale = useIsFeedStale() && isOnline && showsPrices;
   const isResultScreen = useRoute().name === 'order-result';
   const hasUnknownOrder = useSubmissionStore(
     ({ submission }) => submission?.result?.outcome === 'unknown' && !isResultScreen,

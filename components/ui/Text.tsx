@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { TextVariant } from '@/constants/theme';
 import { useTextStyle, type TextAlignment, type TextTone } from '@/hooks/useTextStyle';
 
@@ -18,15 +18,28 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   header: 1.3,
 };
 const DEFAULT_MAX_FONT_SCALE = 2;
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
-export function Text({ variant = 'body', tone, align, style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  tone,
+  align,
+  style,
+  children,
+  ...props
+}: TextProps): ReactNode {
   const textStyle = useTextStyle(variant, tone, align);
+  // Android ignores writingDirection and takes the direction from the first strong character.
+  const needsDirectionMark = Platform.OS === 'android' && textStyle.writingDirection === 'rtl';
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       {...props}
       style={[textStyle, style]}
-    />
+    >
+      {needsDirectionMark && RIGHT_TO_LEFT_MARK}
+      {children}
+    </NativeText>
   );
 }
 

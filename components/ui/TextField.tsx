@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { useDirection, usePalette } from '@/hooks/useTheme';
 import { recordActivity } from '@/stores/activity';
@@ -34,6 +35,7 @@ export function TextField({
   const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
   const [isFocused, setIsFocused] = useState(false);
   const outlineColor = isFocused ? palette.primary : palette.outline;
+  useAnnouncement(error);
 
   function changeText(text: string): void {
     recordActivity();
@@ -102,6 +104,6 @@ const styles = StyleSheet.create({
   },
   input: { flex: 1, minWidth: 0, minHeight: 50, outlineWidth: 0, outlineStyle: 'solid' },
   // In a right-to-left paragraph, "12." would be drawn as ".12" while it is being typed.
-  number: { writingDirection: 'ltr' },
+  number: { writingDirection: 'ltr', ...(Platform.OS === 'android' && { direction: 'ltr' }) },
   besideIcon: { marginHorizontal: SPACE.sm },
 });

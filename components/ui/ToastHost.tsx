@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/useTheme';
 import { hideToast, useOverlayStore } from '@/stores/overlays';
 import { IconButton } from './Button';
@@ -20,9 +21,9 @@ export function ToastHost(): ReactNode {
   const palette = usePalette();
   const top = useSafeAreaInsets().top + SPACE.xs;
 
+  useAnnouncement(toast && [toast.title, toast.detail].join(' '));
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility([toast.title, toast.detail].join(' '));
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -12,6 +12,12 @@ export function createBrowserDevice(): Device {
       setItem: async (key, value) => localStorage.setItem(SECURE_PREFIX + key, value),
       removeItem: async (key) => localStorage.removeItem(SECURE_PREFIX + key),
     },
+    fileCache: {
+      getItem: async (fileName) => (await caches.match(`/${fileName}`))?.text() ?? null,
+      setItem: async (fileName, contents) =>
+        (await caches.open('files')).put(`/${fileName}`, new Response(contents)),
+    },
+    applyAppearance: () => undefined,
     hasBiometrics: async () => true,
     authenticateUser: async (prompt) => confirm(`${prompt} (stand-in for biometrics)`),
     protectAppSwitcher: async () => undefined,

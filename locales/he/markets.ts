@@ -42,9 +42,9 @@ export const markets: typeof english = {
   },
   keyData: {
     previousClose: 'שער בסיס',
-    volume: 'מחזור',
-    yearHigh: 'גבוה שנתי',
-    yearLow: 'נמוך שנתי',
+    volume: 'מחזור (יח׳)',
+    yearHigh: 'גבוה 52 שבועות',
+    yearLow: 'נמוך 52 שבועות',
     marketCap: 'שווי שוק',
     priceEarnings: 'מכפיל רווח',
     dividendYieldPct: 'תשואת דיבידנד',
@@ -125,7 +125,7 @@ export const markets: typeof english = {
     target: 'יעד {{price}}',
     consensus: 'קונצנזוס',
     counts: '{{buy}} קנייה · {{hold}} החזקה · {{sell}} מכירה',
-    note: 'האחוז הוא הפער בין השער האחרון למחיר היעד. אין לראות בכך ייעוץ השקעות אישי.',
+    note: 'האחוז הוא הפער בין השער האחרון למחיר היעד. אין לראות בכך ייעוץ השקעות או תחליף לייעוץ אישי.',
     empty: 'אין המלצות שמתאימות לסינון',
   },
 };

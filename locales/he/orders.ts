@@ -19,8 +19,8 @@ export const orders: typeof english = {
     progress: 'בוצעו {{progress}}',
     averagePrice: 'שער ביצוע ממוצע',
     filledValue: 'שווי הביצוע',
-    fills: 'ביצועים',
-    noFills: 'אין ביצועים.',
+    fills: 'פירוט הביצוע',
+    noFills: 'לא בוצעו עסקאות.',
     terms: 'פרטי ההוראה',
     timeline: 'השתלשלות ההוראה',
     awaitingTrigger: 'ממתינה לטריגר',
@@ -65,7 +65,7 @@ export const orders: typeof english = {
   },
   orderNote: {
     outsideHours:
-      'המסחר סגור. ההוראה תמתין עד שלב טרום הפתיחה, {{time}}, ומאז יהיה אפשר לבטל אותה.',
+      'המסחר סגור. ההוראה תמתין עד שלב טרום הפתיחה, {{time}}, ורק אז יהיה אפשר לבטל אותה.',
     awaitingTrigger: 'ההוראה תיכנס למסחר כשהשער יגיע לטריגר.',
     awaitingFundPrice: 'המחיר ייקבע אחרי השעה היעודה, {{time}}.',
   },

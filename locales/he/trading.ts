@@ -10,7 +10,7 @@ export const trading: typeof english = {
     limit: 'לימיט',
     stopLoss: 'Stop Loss',
     iceberg: 'קרחון',
-    fundPrice: 'מחיר היום',
+    fundPrice: 'המחיר הקובע',
   },
   orderTypeHelp: {
     market: 'ביצוע מיידי בשער הטוב ביותר שיש בשוק.',
@@ -92,7 +92,7 @@ export const trading: typeof english = {
       sell: 'בשער {{price}} לפחות',
     },
     market: 'בשער השוק',
-    fundPrice: 'במחיר היום',
+    fundPrice: 'במחיר הקובע',
     trigger: {
       buy: 'כשהשער יעלה ל-{{price}}',
       sell: 'כשהשער ירד ל-{{price}}',
@@ -110,7 +110,7 @@ export const trading: typeof english = {
     wholeQuantity: 'יש להזין מספר שלם.',
     quantityStep: 'יש להזין כפולה של {{value}}.',
     notAboveFilled: 'הכמות צריכה לעלות על הכמות שכבר בוצעה, {{value}}.',
-    belowMinimum: 'ההוראה המזערית היא {{value}}.',
+    belowMinimum: 'סכום ההוראה המזערי הוא {{value}}.',
     amountTooSmall: 'הסכום אינו מספיק ליחידה אחת ולעמלה.',
     amountMismatch: 'הסכום אינו מתאים למחיר הקרן. אפשר לנסות סכום אחר.',
     offTick: 'השער אינו תואם את מדרגות השער בבורסה.',
@@ -123,7 +123,7 @@ export const trading: typeof english = {
     rateUnknown: 'אין שער חליפין, ולכן אי אפשר לשלוח את ההוראה.',
     insufficientUnits: 'הכמות הזמינה למכירה היא {{value}} בלבד.',
     insufficientFunds: 'אין מספיק כוח קנייה: חסרים {{value}}.',
-    permissionMissing: 'החשבון אינו מורשה לחוזים עתידיים או לכתיבת אופציות.',
+    permissionMissing: 'החשבון אינו מורשה למסחר בחוזים עתידיים או לכתיבת אופציות.',
   },
   orderWarning: {
     title: 'כדאי לבדוק לפני שממשיכים',

@@ -14,14 +14,15 @@ export const virtual: typeof english = {
     startCashRange: 'אפשר להזין עד {{max}}, עם 2 ספרות לכל היותר אחרי הנקודה.',
     baseCurrency: 'מטבע התיק',
     copyHoldings: 'העתקת האחזקות האמיתיות',
-    copyHoldingsDetail: 'יתווספו למזומן לפי שערי היום, בלי חוזים עתידיים ופוזיציות חסר.',
+    copyHoldingsDetail:
+      'יתווספו לתיק, בנוסף למזומן, לפי שערי היום, בלי חוזים עתידיים ופוזיציות חסר.',
     totalValue: 'שווי וירטואלי',
     pnl: 'רווח/הפסד',
     cash: 'מזומן',
     availableCash: 'מזומן זמין',
     startValue: 'שווי התחלתי',
     createdAt: 'תאריך פתיחה',
-    benchmark: 'ת״א-125 מאז',
+    benchmark: 'ת״א-125 מאז הפתיחה',
     positions: 'אחזקות',
     history: 'היסטוריה',
     none: {

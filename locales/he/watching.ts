@@ -21,8 +21,8 @@ export const watching: typeof english = {
   alerts: {
     title: 'התראות שער',
     create: 'התראה חדשה',
-    save: 'הפעלת ההתראה',
-    created: 'ההתראה הופעלה',
+    save: 'שמירת ההתראה',
+    created: 'ההתראה נשמרה',
     delete: 'מחיקת ההתראה',
     kind: 'סוג ההתראה',
     kinds: {

@@ -11,9 +11,13 @@ export interface KeyValueStorage {
 export interface Device {
   authPersistence: Persistence;
   secureStorage: KeyValueStorage;
+  /** For large public data; Android caps AsyncStorage at 6 MB in all. */
+  fileCache: Omit<KeyValueStorage, 'removeItem'>;
   hasBiometrics: () => Promise<boolean>;
-  authenticateUser: (prompt: string) => Promise<boolean>;
+  authenticateUser: (prompt: string, cancelLabel: string) => Promise<boolean>;
   protectAppSwitcher: () => Promise<void>;
+  /** Makes native UI, such as the keyboard, follow the chosen appearance. */
+  applyAppearance: (appearance: 'system' | 'light' | 'dark') => void;
   /** Sets the native layout direction, restarting the app if that is needed and allowed. */
   applyLanguage: (language: Language, options: { allowRestart: boolean }) => Promise<void>;
   shareCsv: (fileName: string, contents: string) => Promise<void>;

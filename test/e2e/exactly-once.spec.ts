@@ -46,6 +46,20 @@ test('a send that times out is checked, not sent again', async ({ app, page }) =
   expect([sendCount, (await scenario.listOrders()).length]).toEqual([1, 1]);
 });
 
+test('a refusal that arrives after the user has left the result is still shown', async ({
+  app,
+  page,
+}) => {
+  const scenario = await openSummary(app);
+  const heldRequest = new Promise((resolve) => void page.route(SUBMIT_URL, resolve));
+  await app.pressButton('Send order');
+  await app.expectText('Sending your order');
+  await app.pressButton('Back');
+  await runControl('depositCash', { ...scenario, amount: '-99000' });
+  await (await heldRequest).continue();
+  await app.expectText('The order was not placed', '₪4,020.00 short');
+});
+
 test('a lost request ends as not placed, and keeps the draft', async ({ app, page }) => {
   const scenario = await openSummary(app);
   await page.route(SUBMIT_URL, (route) => route.abort());

@@ -61,6 +61,14 @@ test('a silent feed is shown as stale', async ({ app, page }) => {
   }).toPass();
 });
 
+test('a failing quote lease is shown as stale until it recovers', async ({ app, page }) => {
+  await page.route('**/me-west1/market', (route) => route.abort());
+  await app.signIn(await createScenario(HOLDING));
+  await app.expectText('Prices are not updating');
+  await page.unrouteAll();
+  await expect.poll(() => app.readText()).not.toContain('Prices are not updating');
+});
+
 test('a failed refresh shows the error and keeps the cached data', async ({ app }) => {
   const scenario = await createScenario(HOLDING);
   await app.signIn(scenario);
@@ -82,9 +90,7 @@ for (const damagedValue of [
   test(`a cache damaged to ${damagedValue} is dropped and fetched again`, async ({ app, page }) => {
     await app.signIn(await createScenario(HOLDING));
     await page.addInitScript((value) => {
-      for (const key of Object.keys(localStorage).filter((name) =>
-        /^shaar\.(user|catalogue)\./.test(name),
-      ))
+      for (const key of Object.keys(localStorage).filter((name) => name.startsWith('shaar.user.')))
         localStorage.setItem(key, value);
     }, damagedValue);
     await page.reload();

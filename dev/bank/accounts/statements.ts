@@ -4,7 +4,12 @@ import { DAY_MS } from '@/domain/limits';
 import { addCalendarDays, toInstant, toLocalDate } from '@/domain/market/clock';
 import { TA_125_ID } from '@/domain/market/quotes';
 import { roundMoney, roundPrice, sumDecimals, toDecimal, ZERO } from '@/domain/money/decimal';
-import { getSignedQuantity, type CostBasis, type Trade } from '@/domain/portfolio/position';
+import {
+  applySplit,
+  getSignedQuantity,
+  type CostBasis,
+  type Trade,
+} from '@/domain/portfolio/position';
 import { isOpenPosition } from '@/domain/portfolio/valuation';
 import type {
   AccountPosition,
