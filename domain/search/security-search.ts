@@ -1,5 +1,6 @@
 import MiniSearch, { type SearchOptions } from 'minisearch';
 import { switchKeyboardLayout, tokenise } from './normalise';
+import { createCandidateFilter, createItem, rankItems, type Item } from './ranking';
 
 export interface SearchEntry {
   id: string;
@@ -17,17 +18,9 @@ export interface SecuritySearch<Entry> {
   addEntries: (entries: readonly Entry[]) => void;
 }
 
-interface Item<Entry> {
-  entry: Entry;
-  typeRank: number;
-  /** Normalised names and symbol, with single spaces between words. */
-  labels: string[];
-}
-
 export const MAX_QUERY_LENGTH = 100;
 const MAX_RESULTS = 50;
 const CODE_PREFIX = /^(\d{4}|[a-z]{2}\d[a-z\d]{4})/;
-const TYPE_ORDER = ['index', 'stock', 'currency', 'etf', 'fund', 'bond', 'future', 'option'];
 
 const PREFIX_MATCH: SearchOptions = { combineWith: 'AND', prefix: true };
 
@@ -53,17 +46,6 @@ function appendToGroup<Value>(groups: Map<string, Value[]>, key: string, value: 
   else groups.set(key, [value]);
 }
 
-/** Names that start with `phrase` come first, then the rest; within each, by type. Ties keep their order. */
-function rankItems<Entry>(items: readonly Item<Entry>[], phrase: string): Item<Entry>[] {
-  const rankCount = TYPE_ORDER.length + 1;
-  const buckets = Array.from({ length: 2 * rankCount }, (): Item<Entry>[] => []);
-  for (const item of items) {
-    const startsWithPhrase = item.labels.some((label) => label.startsWith(phrase));
-    buckets[item.typeRank + (startsWithPhrase ? 0 : rankCount)]?.push(item);
-  }
-  return buckets.flat();
-}
-
 export function createSecuritySearch<Entry extends SearchEntry>(
   initialEntries: readonly Entry[],
 ): SecuritySearch<Entry> {
@@ -82,8 +64,7 @@ export function createSecuritySearch<Entry extends SearchEntry>(
     const codes = [entry.number, entry.isin].flatMap((code) =>
       code ? String(code).toLowerCase() : [],
     );
-    const typeIndex = TYPE_ORDER.indexOf(entry.type);
-    const item = { entry, labels, typeRank: typeIndex < 0 ? TYPE_ORDER.length : typeIndex };
+    const item = createItem(entry, labels);
     const id = items.push(item) - 1;
 
     for (const code of codes) appendToGroup(itemsByCode, code, item);
@@ -113,13 +94,22 @@ export function createSecuritySearch<Entry extends SearchEntry>(
     );
   }
 
+  function findPrefixMatches(tokens: readonly string[]): Item<Entry>[] {
+    const isCandidate = createCandidateFilter(tokens);
+    // MiniSearch skips a document whose boost is 0 before scoring it.
+    return findMatches(tokens, {
+      ...PREFIX_MATCH,
+      boostDocument: (id: number) => Number(isCandidate(items[id] as Item<Entry>)),
+    });
+  }
+
   function search(rawQuery: string, type?: string | null): Entry[] {
     const query = rawQuery.trim().slice(0, MAX_QUERY_LENGTH);
     const tokens = tokenise(query);
     // Each attempt is more tolerant than the last, and runs only when the last found nothing.
     const attempts = [
-      (): Item<Entry>[] => findMatches(tokens, PREFIX_MATCH),
-      (): Item<Entry>[] => findMatches(tokenise(switchKeyboardLayout(query)), PREFIX_MATCH),
+      (): Item<Entry>[] => findPrefixMatches(tokens),
+      (): Item<Entry>[] => findPrefixMatches(tokenise(switchKeyboardLayout(query))),
       (): Item<Entry>[] => findMatches(tokens, allowEdits(1)),
       // One word that the listed name lacks, as in "Bank Leumi".
       (): Item<Entry>[] =>
