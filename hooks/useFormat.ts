@@ -1,7 +1,7 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { enUS } from 'date-fns/locale/en-US';
 import { he } from 'date-fns/locale/he';
-import { useTranslation } from 'react-i18next';
+import { memoize } from 'es-toolkit';
 import { getErrorCode } from '@/domain/contracts/errors';
 import { ISRAEL_TIME_ZONE } from '@/domain/market/clock';
 import type { Decimal } from '@/domain/money/decimal';
@@ -12,7 +12,9 @@ import {
   UNKNOWN_VALUE,
 } from '@/domain/money/format';
 import { isMinorUnit } from '@/domain/money/quote-unit';
+import type { Language } from '@/domain/schemas/primitives';
 import type { Listing } from '@/domain/schemas/security';
+import { i18n } from '@/services/i18n';
 import { useLanguage } from './useTheme';
 
 const DATE_LOCALES = { en: enUS, he };
@@ -41,9 +43,8 @@ export interface Formatters {
   describeError: (error: unknown) => string;
 }
 
-export function useFormat(): Formatters {
-  const { t } = useTranslation();
-  const language = useLanguage();
+function createFormatters(language: Language): Formatters {
+  const t = i18n.getFixedT(language);
   return {
     getName: ({ name, nameHe }) => (language === 'he' && nameHe) || name,
     describeListing: ({ symbol, number, type, exchange }) => {
@@ -68,4 +69,11 @@ export function useFormat(): Formatters {
       }),
     describeError: (error) => t(`errors.${getErrorCode(error)}`),
   };
+}
+
+// Every row uses these, so they are built once for each language and not for each component.
+const getFormatters = memoize(createFormatters);
+
+export function useFormat(): Formatters {
+  return getFormatters(useLanguage());
 }

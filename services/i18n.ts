@@ -18,7 +18,7 @@ declare module 'i18next' {
 /** Older Android versions report Hebrew by its legacy code, "iw". */
 const HEBREW_CODES = ['he', 'iw'];
 
-const i18n = createInstance().use(initReactI18next);
+export const i18n = createInstance().use(initReactI18next);
 void i18n.init({
   lng: 'en',
   resources: { en: { translation: en }, he: { translation: he } },

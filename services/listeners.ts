@@ -26,8 +26,9 @@ export function listenWithBackoff<Value>(
   observer: Observer<Value>,
 ): Unsubscribe {
   let failureCount = 0;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let unsubscribe: Unsubscribe;
+  // The first attempt is also deferred, so that a screen paints its cached data before it.
+  let retryTimer = setTimeout(subscribe, 0);
+  let unsubscribe: Unsubscribe | undefined;
 
   function subscribe(): void {
     const startedAt = Date.now();
@@ -42,10 +43,9 @@ export function listenWithBackoff<Value>(
     });
   }
 
-  subscribe();
   return () => {
     clearTimeout(retryTimer);
-    unsubscribe();
+    unsubscribe?.();
   };
 }
 

@@ -9,6 +9,7 @@ import type { Portfolio } from '@/hooks/usePortfolio';
 import { useSortedHoldings } from '@/hooks/useSortedHoldings';
 import { HOLDING_SORTS, useUserSettings } from '@/stores/user-settings';
 import { QuotedList } from '../security/QuotedList';
+import { BelowFold } from '../ui/Body';
 import { TextButton } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { layout } from '../ui/layout';
@@ -74,11 +75,13 @@ export function HoldingsList({ portfolio, isRefreshing, onRefresh }: HoldingsLis
       onRefresh={onRefresh}
       ListHeaderComponent={header}
       ListFooterComponent={
-        <AllocationCard
-          holdings={portfolio.holdings}
-          dimension="assetClass"
-          action={allocationLink}
-        />
+        <BelowFold>
+          <AllocationCard
+            holdings={portfolio.holdings}
+            dimension="assetClass"
+            action={allocationLink}
+          />
+        </BelowFold>
       }
       ListFooterComponentStyle={layout.nextSection}
       ListEmptyComponent={

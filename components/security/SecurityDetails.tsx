@@ -7,7 +7,7 @@ import { useIsOnline } from '@/hooks/useConnection';
 import { useQuoteFeed } from '@/hooks/useQuotes';
 import type { SecurityOverview } from '@/hooks/useSecurity';
 import { ConsensusCard } from '../research/ConsensusCard';
-import { ScrollBody } from '../ui/Body';
+import { BelowFold, ScrollBody } from '../ui/Body';
 import { TextButton } from '../ui/Button';
 import { ContractAnalytics } from './ContractAnalytics';
 import { DepthTable } from './DepthTable';
@@ -47,12 +47,14 @@ export function SecurityDetails({
           )}
         </View>
         {isTradable && <OwnPosition securityId={securityId} />}
-        {contract && isTradable && (
-          <ContractAnalytics securityId={securityId} contract={contract} />
-        )}
-        {rules.orderTypes.includes('limit') && <DepthTable listing={listing} />}
-        <KeyDataGrid instrument={instrument} />
-        <ConsensusCard listing={listing} recommendations={recommendations} />
+        <BelowFold>
+          {contract && isTradable && (
+            <ContractAnalytics securityId={securityId} contract={contract} />
+          )}
+          {rules.orderTypes.includes('limit') && <DepthTable listing={listing} />}
+          <KeyDataGrid instrument={instrument} />
+          <ConsensusCard listing={listing} recommendations={recommendations} />
+        </BelowFold>
       </ScrollBody>
       {isTradable && <TradeButtons listing={listing} />}
     </>

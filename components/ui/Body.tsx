@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useDeferredValue, useState, type ReactNode, type Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,12 @@ export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
       {children}
     </ScrollView>
   );
+}
+
+/** Renders `children` only after the rest of the screen has painted. */
+export function BelowFold({ children }: { children: ReactNode }): ReactNode {
+  const hasPainted = useDeferredValue(true, false);
+  return hasPainted ? children : null;
 }
 
 export function ListBody<Item>(

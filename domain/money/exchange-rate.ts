@@ -30,8 +30,9 @@ export function findRate(
   field: keyof Pick<Quote, 'lastPrice' | 'previousClose'> = 'lastPrice',
 ): Decimal | null {
   if (source === target) return '1';
+  if (target === 'ILS') return quotes.get(getRateSecurityId(source))?.[field] ?? null;
   const [sourceRate, targetRate] = [source, target].map((currency) =>
-    currency === 'ILS' ? '1' : quotes.get(getRateSecurityId(currency))?.[field],
+    findRate(quotes, currency, 'ILS', field),
   );
   return sourceRate && targetRate ? roundPrice(Big(sourceRate).div(targetRate)) : null;
 }

@@ -20,7 +20,6 @@ interface Contribution {
   position: AccountPosition;
   rateId: string;
   quote?: Quote;
-  rateQuote?: Quote;
   figures: Figures | null;
 }
 
@@ -63,6 +62,7 @@ export function createTotalsSelector(
     rateId: getRateSecurityId(position.security.currency),
     figures: null,
   }));
+  const rateIds = [...new Set(contributions.map(({ rateId }) => rateId))];
   const sums: Figures = {
     marketValue: ZERO,
     unrealisedPnl: ZERO,
@@ -71,12 +71,19 @@ export function createTotalsSelector(
   };
   let totals = positions.length === 0 ? formatTotals(sums) : null;
 
+  let previousQuotes: QuoteMap | undefined;
+
   return (quotes) => {
+    if (quotes === previousQuotes) return totals;
+    const changedRateIds = rateIds.filter(
+      (rateId) => quotes.get(rateId) !== previousQuotes?.get(rateId),
+    );
+    previousQuotes = quotes;
+
     let hasChanged = false;
     for (const contribution of contributions) {
       const quote = quotes.get(contribution.position.security.id);
-      const rateQuote = quotes.get(contribution.rateId);
-      if (quote === contribution.quote && rateQuote === contribution.rateQuote) continue;
+      if (quote === contribution.quote && !changedRateIds.includes(contribution.rateId)) continue;
 
       const figures = computeFigures(contribution.position, quotes);
       for (const name of FIGURE_NAMES) {
@@ -84,7 +91,7 @@ export function createTotalsSelector(
           .minus(contribution.figures?.[name] ?? ZERO)
           .plus(figures?.[name] ?? ZERO);
       }
-      Object.assign(contribution, { quote, rateQuote, figures });
+      Object.assign(contribution, { quote, figures });
       hasChanged = true;
     }
     if (hasChanged)

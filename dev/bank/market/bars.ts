@@ -8,13 +8,15 @@ import { findLatestSession, type Session } from './calendars';
 import type { Market } from './market';
 import { getAdjustedPrice, getDailyVolume, hasPrice } from './quotes';
 
-const PERIODS: Record<ChartPeriod, { dayCount: number; barsPerSession: number }> = {
+type Resolution = ChartPeriod | 'sparkline';
+
+const PERIODS: Record<Resolution, { dayCount: number; barsPerSession: number }> = {
   '1D': { dayCount: 0, barsPerSession: 72 },
+  sparkline: { dayCount: 0, barsPerSession: 24 },
   '1W': { dayCount: 7, barsPerSession: 8 },
   '1M': { dayCount: 31, barsPerSession: 1 },
   '1Y': { dayCount: 365, barsPerSession: 1 },
 };
-const SPARKLINE_STRIDE = 3;
 
 function listSessions(
   market: Market,
@@ -35,7 +37,7 @@ function listSessions(
 export function buildBars(
   market: Market,
   security: SimulatedSecurity,
-  period: ChartPeriod,
+  period: Resolution,
   timeMs: number,
 ): PriceBar[] {
   if (!hasPrice(security)) return [];
@@ -83,10 +85,8 @@ export function buildSparklines(
   timeMs: number,
 ): Record<string, Decimal[]> {
   const entries = securities.map((security): [string, Decimal[]] => {
-    const bars = buildBars(market, security, '1D', timeMs);
-    const closes = bars
-      .filter((_bar, index) => (bars.length - 1 - index) % SPARKLINE_STRIDE === 0)
-      .map((bar) => bar.c);
+    const bars = buildBars(market, security, 'sparkline', timeMs);
+    const closes = bars.map((bar) => bar.c);
     return [security.listing.id, [...bars.slice(0, 1).map((bar) => bar.o), ...closes]];
   });
   return Object.fromEntries(entries);
