@@ -115,9 +115,13 @@ test('a price far from the market asks first, and a rejection gives its reason',
 });
 
 test('a repeat of an order just sent asks first', async ({ app }) => {
-  const { orderNumber } = await (await openTicket(app)).placeBranchOrder();
+  const scenario = await createScenario();
+  const { orderNumber } = await scenario.placeBranchOrder();
+  await app.signIn(scenario, `/security/${scenario.securityId}`);
+  await app.expectText('0/100');
   await runControl('fillOrder', { orderNumber, quantity: '10' });
   await app.expectText('Order partly filled Leumi: bought 10 of 100');
+  await app.pressButton('Buy');
   await app.fillTicket('limit', { 'common.quantity': '100', 'ticket.limitPrice': '4900' });
   await app.pressButton('Confirm');
   await app.expectText(`You just sent the same order, number ${orderNumber}.`);

@@ -25,6 +25,7 @@ test('a failing listener resubscribes with a growing, capped delay', () => {
 
 test('unsubscribing cancels a scheduled retry', () => {
   const { startTimes, unsubscribe } = startFailingListener();
+  vi.advanceTimersByTime(0);
   unsubscribe();
   vi.advanceTimersByTime(100_000);
   expect(startTimes).toEqual([0]);
