@@ -58,7 +58,7 @@ export const CALLABLE_NAMES = [
 ] as const;
 export type CallableName = (typeof CALLABLE_NAMES)[number];
 
-export const MAX_CREDENTIAL_LENGTH = 128;
+const MAX_CREDENTIAL_LENGTH = 128;
 
 export interface OperationDefinition {
   callable: CallableName;
@@ -279,6 +279,5 @@ export const appOperations = { ...publicOperations, ...sessionOperations };
 type AppOperations = typeof appOperations;
 export type OperationName = keyof AppOperations;
 export type PublicOperationName = keyof typeof publicOperations;
-export type SessionOperationName = keyof typeof sessionOperations;
 export type OperationRequest<Name extends OperationName> = z.infer<AppOperations[Name]['request']>;
 export type OperationReply<Name extends OperationName> = z.infer<AppOperations[Name]['reply']>;

@@ -48,11 +48,11 @@ const changeReplySchema = z.object({
   report: orderReportSchema,
 });
 
-export const cataloguePageRequestSchema = z.object({
+const cataloguePageRequestSchema = z.object({
   pageIndex: countSchema.max(1000),
   knownVersion: z.string().max(64).nullable(),
 });
-export const cataloguePageSchema = z.object({
+const cataloguePageSchema = z.object({
   version: z.string(),
   pageCount: countSchema,
   listings: z.array(listingSchema),

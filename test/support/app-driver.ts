@@ -31,7 +31,7 @@ function matchName(text) {
 }
 
 /** Runs in the page. Screens behind the current one stay in the DOM, hidden. */
-export function readScreenText() {
+function readScreenText() {
   const parts = [];
   const pendingNodes = [document.body];
   while (pendingNodes.length > 0) {

@@ -10,4 +10,3 @@ export const controls = {
   ...customerControls,
   ...faultControls,
 };
-export type ControlName = keyof typeof controls;
