@@ -172,6 +172,8 @@ for (const [locale, names] of Object.entries(NAMES)) {
       await app.chooseOption(t('common.delete'));
       await app.pressButton(t('common.delete'));
       await app.expectText(t('virtual.createFirst'));
+      // The browser updates its history after the screen changes.
+      await page.waitForURL('/virtual');
       await page.reload();
       await app.expectText(t('virtual.createFirst'));
       expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Disposable');

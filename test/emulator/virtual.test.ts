@@ -65,6 +65,7 @@ test('a foreign trade converts at a rate that it stores', async ({ server, virtu
 
 test('a sale right after a split can sell the new units', async ({ server, virtual }) => {
   await virtual.placeTrade();
+  server.runControl('advanceClock', { minutes: 1 });
   server.runControl('splitSecurity', { securityId: LEUMI_ID, ratio: '4' });
   await virtual.placeTrade({ side: 'sell', quantity: '40' });
   expect(await virtual.readPortfolios()).toMatchObject([{ cash: '100000', positions: [] }]);
@@ -72,6 +73,7 @@ test('a sale right after a split can sell the new units', async ({ server, virtu
 
 test('adjusting applies a split to a stored position', async ({ server, customer, virtual }) => {
   await virtual.placeTrade();
+  server.runControl('advanceClock', { minutes: 1 });
   server.runControl('splitSecurity', { securityId: LEUMI_ID, ratio: '4' });
   await customer.callOperation('adjustVirtualPortfolios');
   expect(await virtual.readPortfolios()).toMatchObject([
