@@ -39,7 +39,8 @@ export function useOrderSending({ terms, instrument, original }: OrderReview): {
     if (!useReviewStore.getState().review) return;
     void submitReviewedOrder(userId);
     // Replacing the whole trade stack leaves no ticket or summary behind the result.
-    router.replace('/order-result');
+    // It is deferred so that the result screen renders while the request is already in flight.
+    setTimeout(() => router.replace('/order-result'), 0);
   }
   return { sendOrder, isSending: modification.isPending };
 }
