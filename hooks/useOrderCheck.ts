@@ -1,20 +1,17 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { delay } from 'es-toolkit';
+import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { SECOND_MS } from '@/domain/limits';
 import { estimateOrder, type OrderEstimate } from '@/domain/orders/estimate';
 import { validateOrder, validateTerms } from '@/domain/orders/validate';
 import type { Order, OrderIssue, OrderQuote, OrderTerms } from '@/domain/schemas/order';
 import type { Instrument } from '@/domain/schemas/security';
-import { callOperation } from '@/services/callable';
+import { createDebouncedQueryFn } from '@/services/debounced-query';
 import { isUnresolved, useSubmissionStore } from '@/stores/submission';
 import { useIsOnline } from './useConnection';
 import type { Resource } from './useLiveResource';
 import { useNow } from './useNow';
 import { useLastPrice, useQuoteFeed } from './useQuotes';
 
-/** A query waits this long before it calls; the next keystroke aborts the wait. */
-export const TYPING_DEBOUNCE_MS = 120;
 const REQUOTE_INTERVAL_MS = 5 * SECOND_MS;
 
 export interface OrderCheck {
@@ -39,10 +36,7 @@ export function useOrderCheck(
 
   const quote = useQuery({
     queryKey: ['orderQuote', request],
-    queryFn: request
-      ? ({ signal }) =>
-          delay(TYPING_DEBOUNCE_MS, { signal }).then(() => callOperation('quoteOrder', request))
-      : skipToken,
+    queryFn: createDebouncedQueryFn('quoteOrder', request),
     staleTime: REQUOTE_INTERVAL_MS,
     gcTime: SECOND_MS,
     refetchInterval: useIsFocused() && REQUOTE_INTERVAL_MS,

@@ -1,6 +1,5 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import Big from 'big.js';
-import { delay } from 'es-toolkit';
 import { floorToStep, toDecimal, type Decimal } from '@/domain/money/decimal';
 import {
   createDraft,
@@ -12,10 +11,10 @@ import {
 import { orderTermsSchema, type Order, type OrderTerms } from '@/domain/schemas/order';
 import type { Side } from '@/domain/schemas/primitives';
 import type { Instrument, Listing } from '@/domain/schemas/security';
-import { callOperation } from '@/services/callable';
+import { createDebouncedQueryFn } from '@/services/debounced-query';
 import { getDraftKey, updateDraft, useDraftStore } from '@/stores/drafts';
 import type { Resource } from './useLiveResource';
-import { TYPING_DEBOUNCE_MS, useOrderCheck, type OrderCheck } from './useOrderCheck';
+import { useOrderCheck, type OrderCheck } from './useOrderCheck';
 import { useLastPrice } from './useQuotes';
 
 export interface TicketSubject {
@@ -53,10 +52,7 @@ function useQuantity(
       : null;
   const sizing = useQuery({
     queryKey: ['orderSize', request],
-    queryFn: request
-      ? ({ signal }) =>
-          delay(TYPING_DEBOUNCE_MS, { signal }).then(() => callOperation('sizeOrder', request))
-      : skipToken,
+    queryFn: createDebouncedQueryFn('sizeOrder', request),
     gcTime: 0,
   });
 

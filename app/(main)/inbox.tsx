@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AlertsButton } from '@/components/inbox/AlertsButton';
 import { InboxList } from '@/components/inbox/InboxList';
-import { IconButton } from '@/components/ui/Button';
 import { InlineResource, ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';
 import { useInbox, useInboxSettings } from '@/hooks/useInbox';
@@ -12,16 +11,7 @@ export default function InboxScreen(): ReactNode {
   const inbox = useInbox();
   const inboxSettings = useInboxSettings();
   return (
-    <Screen
-      title={t('inbox.title')}
-      actions={
-        <IconButton
-          icon="alarm-outline"
-          label={t('alerts.title')}
-          onPress={() => router.navigate('/alerts')}
-        />
-      }
-    >
+    <Screen title={t('inbox.title')} actions={<AlertsButton />}>
       <ResourceView resource={inbox}>
         {(items) => (
           <InlineResource resource={inboxSettings}>

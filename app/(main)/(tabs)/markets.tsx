@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AlertsButton } from '@/components/inbox/AlertsButton';
 import { MarketOverview } from '@/components/markets/MarketOverview';
-import { IconButton } from '@/components/ui/Button';
 import { ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';
 import { useBoard } from '@/hooks/useBoard';
@@ -11,18 +10,7 @@ export default function MarketsTab(): ReactNode {
   const { t } = useTranslation();
   const board = useBoard();
   return (
-    <Screen
-      isTab
-      showsPrices
-      title={t('tabs.markets')}
-      actions={
-        <IconButton
-          icon="alarm-outline"
-          label={t('alerts.title')}
-          onPress={() => router.navigate('/alerts')}
-        />
-      }
-    >
+    <Screen isTab showsPrices title={t('tabs.markets')} actions={<AlertsButton />}>
       <ResourceView resource={board}>{(data) => <MarketOverview board={data} />}</ResourceView>
     </Screen>
   );
