@@ -6,6 +6,7 @@ import type {
 } from '@/domain/contracts/app-operations';
 import { AppError } from '@/domain/contracts/errors';
 import type { Backend } from '../backend';
+import type { SessionDocument } from '../session/sessions';
 
 export interface CallContext extends Backend {
   requestId: string;
@@ -14,6 +15,7 @@ export interface CallContext extends Backend {
 
 export interface SessionContext extends CallContext {
   sessionId: string;
+  session: SessionDocument;
   customerId: string;
   accountIds: string[];
   /** True without the real-time entitlement. Every price request to the bank passes it on. */

@@ -65,17 +65,14 @@ async function authoriseCall(
   const token = tokenSchema.safeParse(call).data;
   if (!token) throw new AppError('sessionExpired');
   await consumeRate(rateClass, `${token.userId}:${call.callable}`);
-  const { accountIds, realtimeQuotes } = await requireLiveSession(
-    context,
-    token.userId,
-    token.sessionId,
-  );
+  const session = await requireLiveSession(context, token.userId, token.sessionId);
   return {
     ...context,
     sessionId: token.sessionId,
+    session,
     customerId: token.userId,
-    accountIds,
-    delayed: !realtimeQuotes,
+    accountIds: session.accountIds,
+    delayed: !session.realtimeQuotes,
   };
 }
 

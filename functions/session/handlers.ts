@@ -101,8 +101,8 @@ export const resendCode: Handler<'resendCode'> = async (context, { challengeId, 
 };
 
 export const reportActivity: Handler<'reportActivity'> = async (context, { idleMs }) => {
-  const { customerId, sessionId, accountIds, delayed } = context;
-  const expiresAt = await extendSession(context, customerId, sessionId, idleMs);
+  const { customerId, sessionId, session, accountIds, delayed } = context;
+  const expiresAt = await extendSession(context, sessionId, session, idleMs);
   // Repairs a dropped "customer" event. During a bank outage the next report does it.
   const customer = await context.identity.getCustomer({ customerId }).catch(noop);
   if (customer && !isEqual([customer.accountIds, customer.realtimeQuotes], [accountIds, !delayed]))

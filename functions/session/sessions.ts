@@ -58,11 +58,10 @@ export async function requireLiveSession(
 /** Moves the expiry to one idle timeout after the last touch, which was `idleMs` ago. */
 export async function extendSession(
   backend: Backend,
-  userId: string,
   sessionId: string,
+  session: SessionDocument,
   idleMs: number,
 ): Promise<string> {
-  const session = await requireLiveSession(backend, userId, sessionId);
   const idleExpiryMs = Math.max(
     backend.clock.now() - idleMs + SESSION_IDLE_TIMEOUT_MS,
     session.expiresAt.toMillis(),
