@@ -12,23 +12,23 @@ const CONFLICT_STATUSES = [
   GrpcStatus.ABORTED,
 ];
 
-/** Adds a write that fails the batch if the document has changed since `snapshot` was read. */
+/** Adds a write that fails the batch unless the document is as of `updateTime`, or absent without one. */
 export function writeIfUnchanged(
   batch: WriteBatch,
-  { exists, ref, updateTime }: DocumentSnapshot,
+  { ref, updateTime }: Pick<DocumentSnapshot, 'ref' | 'updateTime'>,
   data: object,
 ): WriteBatch {
-  return exists
+  return updateTime
     ? batch.update(ref, addFormatVersion(data), { lastUpdateTime: updateTime })
     : batch.create(ref, addFormatVersion(data));
 }
 
 export async function retryOnConflict<Result>(
-  readAndWrite: () => Promise<Result>,
+  readAndWrite: (attempt: number) => Promise<Result>,
 ): Promise<Result> {
   for (let attempt = 1; ; attempt += 1) {
     try {
-      return await readAndWrite();
+      return await readAndWrite(attempt);
     } catch (error) {
       if (attempt === MAX_ATTEMPTS || !hasErrorStatus(error, ...CONFLICT_STATUSES)) throw error;
     }

@@ -1,4 +1,5 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Timestamp } from 'firebase-admin/firestore';
+import { LRUCache } from 'lru-cache';
 import { paths } from '@/domain/contracts/firestore-paths';
 import { planOrderUpdate } from '@/domain/orders/report';
 import { isActiveStatus, isValidTransition } from '@/domain/orders/status';
@@ -9,6 +10,15 @@ import { listOrderItems } from '../inbox/order-items';
 import { retryOnConflict, writeIfUnchanged } from '../optimistic-writes';
 import { addFormatVersion } from '../storage';
 import { buildKeyRecord, getKeyRef } from './order-keys';
+
+/** Both fields are absent for an order that is not stored yet. */
+interface StoredState {
+  order?: Order;
+  updateTime?: Timestamp;
+}
+
+/** What this instance last read or wrote, by path. A stale entry only fails the write's precondition. */
+const lastSeenStates = new LRUCache<string, StoredState>({ max: 2000 });
 
 export function getOrderRef(
   { db }: Backend,
@@ -29,18 +39,27 @@ function logUnlistedTransition({ logger }: Backend, stored: Order | undefined, o
   });
 }
 
-async function storeReport(backend: Backend, report: OrderReport): Promise<Order> {
+async function readState(orderRef: DocumentReference<Order>): Promise<StoredState> {
+  const snapshot = await orderRef.get();
+  const state = { order: snapshot.data(), updateTime: snapshot.updateTime };
+  lastSeenStates.set(orderRef.path, state);
+  return state;
+}
+
+async function storeReport(
+  backend: Backend,
+  report: OrderReport,
+  { order: stored, updateTime }: StoredState,
+): Promise<Order> {
   const { db, clock } = backend;
   const { customerId } = report;
-  const orderRef = getOrderRef(backend, customerId, report.order.id);
-  const snapshot = await orderRef.get();
-  const stored = snapshot.data();
+  const ref = getOrderRef(backend, customerId, report.order.id);
   const update = planOrderUpdate(stored, report);
   if (!update) return stored as Order;
 
   const { order, fills, voidedFillIds } = update;
   const fillsRef = db.collection(paths.fills(customerId, order.id));
-  const batch = writeIfUnchanged(db.batch(), snapshot, order);
+  const batch = writeIfUnchanged(db.batch(), { ref, updateTime }, order);
   for (const fill of fills) batch.set(fillsRef.doc(fill.id), addFormatVersion(fill));
   for (const fillId of voidedFillIds) batch.delete(fillsRef.doc(fillId));
   if (!stored && order.clientOrderKey) {
@@ -53,7 +72,8 @@ async function storeReport(backend: Backend, report: OrderReport): Promise<Order
   }
   const items = listOrderItems(stored, order, clock.now());
   for (const item of items) addInboxItem(backend, batch, customerId, item);
-  await batch.commit();
+  const [orderWrite] = await batch.commit();
+  lastSeenStates.set(ref.path, { order, updateTime: orderWrite?.writeTime });
 
   logUnlistedTransition(backend, stored, order);
   // One message when the order ends, not one for each partial fill.
@@ -64,8 +84,23 @@ async function storeReport(backend: Backend, report: OrderReport): Promise<Order
 
 /**
  * The one idempotent path for feed events, command replies and reconciliation.
- * Returns the highest known version of the order.
+ * Returns the highest known version of the order. The first attempt skips the read when the
+ * stored state can be predicted: `isNew` says that the order was placed a moment ago.
  */
-export function ingestReport(backend: Backend, report: OrderReport): Promise<Order> {
-  return retryOnConflict(() => storeReport(backend, report));
+export function ingestReport(
+  backend: Backend,
+  report: OrderReport,
+  { isNew = false } = {},
+): Promise<Order> {
+  const orderRef = getOrderRef(backend, report.customerId, report.order.id);
+  const predicted: StoredState | undefined = isNew ? {} : lastSeenStates.get(orderRef.path);
+  // Only a write verifies the prediction, so a report that causes none is checked by a read.
+  const canSkipRead = predicted && report.order.version > (predicted.order?.version ?? 0);
+  return retryOnConflict(async (attempt) =>
+    storeReport(
+      backend,
+      report,
+      canSkipRead && attempt === 1 ? predicted : await readState(orderRef),
+    ),
+  );
 }

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { SubmissionResult } from '@/domain/contracts/app-operations';
 import type { Order, OrderReport } from '@/domain/schemas/order';
 import type { Backend } from '../backend';
@@ -19,7 +20,8 @@ async function storeOutcome(
   key: OrderKey,
   report: OrderReport | null,
 ): Promise<SubmissionResult> {
-  if (report) return { outcome: 'placed', order: await ingestReport(backend, report) };
+  if (report)
+    return { outcome: 'placed', order: await ingestReport(backend, report, { isNew: true }) };
   await markNotPlaced(backend, key);
   return { outcome: 'notPlaced' };
 }
@@ -37,10 +39,13 @@ export async function closeKey(
 export const submitOrder: Handler<'submitOrder'> = async (context, { clientOrderKey, terms }) => {
   assertAccountAccess(context, terms.accountId);
   const key = { customerId: context.customerId, clientOrderKey };
+  // Validation changes nothing at the bank, so it runs while the key is being claimed.
+  const validation = findOrderIssues(context, terms);
+  validation.catch(noop);
   const earlierClaim = await claimKey(context, key, terms);
   if (earlierClaim) return readOutcome(context, earlierClaim);
 
-  const issues = await findOrderIssues(context, terms).catch(async (error: unknown) => {
+  const issues = await validation.catch(async (error: unknown) => {
     await markNotPlaced(context, key);
     throw error;
   });

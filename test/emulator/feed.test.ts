@@ -70,3 +70,21 @@ test('a voided fill is removed', async ({ server }) => {
   await server.sendEvents([{ type: 'order', report: buildReport({ version: 3 }) }]);
   expect(await server.readCollection('users/customer-1/orders/order-1/fills')).toEqual([]);
 });
+
+test('a report does not overwrite a newer version that another instance stored', async ({
+  server,
+}) => {
+  const orderRef = server.backend.db.doc('users/customer-1/orders/order-1');
+  await server.sendEvents([{ type: 'order', report: buildReport({ version: 1 }) }]);
+  await orderRef.update({ version: 3, status: 'cancelled' });
+  await server.sendEvents([{ type: 'order', report: buildReport({ version: 2 }) }]);
+  expect((await orderRef.get()).data()).toMatchObject({ version: 3, status: 'cancelled' });
+});
+
+test('a repeated report restores an order that is missing from Firestore', async ({ server }) => {
+  const events = [{ type: 'order', report: buildReport() }];
+  await server.sendEvents(events);
+  await server.backend.db.doc('users/customer-1/orders/order-1').delete();
+  await server.sendEvents(events);
+  expect(await server.readCollection('users/customer-1/orders')).toHaveLength(1);
+});
