@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { TextVariant } from '@/constants/theme';
-import { useTextStyle, type TextAlignment, type TextTone } from '@/hooks/useTextStyle';
+import { useTextStyles, type TextAlignment, type TextTone } from '@/hooks/useTextStyle';
+import { useDirection } from '@/hooks/useTheme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -28,14 +29,14 @@ export function Text({
   children,
   ...props
 }: TextProps): ReactNode {
-  const textStyle = useTextStyle(variant, tone, align);
+  const textStyles = useTextStyles(variant, tone, align);
   // Android ignores writingDirection and takes the direction from the first strong character.
-  const needsDirectionMark = Platform.OS === 'android' && textStyle.writingDirection === 'rtl';
+  const needsDirectionMark = useDirection() === 'rtl' && Platform.OS === 'android';
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       {...props}
-      style={[textStyle, style]}
+      style={[textStyles, style]}
     >
       {needsDirectionMark && RIGHT_TO_LEFT_MARK}
       {children}
