@@ -1,10 +1,12 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
-import { noop } from 'es-toolkit';
+import { noop, throttle } from 'es-toolkit';
 import { FORMAT_VERSION, MINUTE_MS, SECOND_MS } from '@/domain/limits';
 import { listUserKeys, userStorage } from './user-storage';
 
 const STORAGE_PREFIX = 'query';
+/** New data renders before it is saved, and a burst of updates is saved once. */
+const SAVE_INTERVAL_MS = 100;
 
 /** How long an unused query stays available offline, by the first element of its key. */
 const OFFLINE_RETENTION_MS: Record<string, number> = {
@@ -48,12 +50,26 @@ const persister = experimental_createQueryPersister({
 /** Restores the user's offline copy and keeps it current until the returned function is called. */
 export async function startQueryPersistence(): Promise<() => void> {
   await persister.restoreQueries(queryClient);
-  return queryClient.getQueryCache().subscribe((event) => {
+  const changedQueries = new Set<Query>();
+  function saveChangedQueries(): void {
+    for (const query of changedQueries) void persister.persistQuery(query);
+    changedQueries.clear();
+  }
+  const scheduleSave = throttle(saveChangedQueries, SAVE_INTERVAL_MS, { edges: ['trailing'] });
+
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     const { query } = event;
     if (!(query.queryKey[0] in OFFLINE_RETENTION_MS)) return;
-    if (event.type === 'removed')
+    if (event.type === 'removed') {
+      changedQueries.delete(query);
       void userStorage.removeItem(`${STORAGE_PREFIX}-${query.queryHash}`);
-    else if (event.type === 'updated' && event.action.type === 'success')
-      void persister.persistQuery(query);
+    } else if (event.type === 'updated' && event.action.type === 'success') {
+      changedQueries.add(query);
+      scheduleSave();
+    }
   });
+  return () => {
+    unsubscribe();
+    scheduleSave.cancel();
+  };
 }
