@@ -1,10 +1,20 @@
 import { hashKey, skipToken, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { limit, type QueryConstraint, type Unsubscribe } from 'firebase/firestore';
+import {
+  limit,
+  type QueryConstraint,
+  type QuerySnapshot,
+  type Unsubscribe,
+} from 'firebase/firestore';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppError } from '@/domain/contracts/errors';
 import { CALL_TIMEOUT_MS } from '@/domain/limits';
-import { listenToCollection, listenToDocument, type Observer } from '@/services/listeners';
+import {
+  listenToCollection,
+  listenToDocument,
+  readCollection,
+  type Observer,
+} from '@/services/listeners';
 import { queryClient } from '@/services/query-client';
 
 /** What a screen needs from either a query or a listener. */
@@ -15,14 +25,20 @@ export interface Resource<Data> {
   refetch: () => unknown;
 }
 
+interface ListenOptions {
+  pageLimit?: number;
+  /** When false, the resource has only what is in the cache. */
+  isEnabled?: boolean;
+}
+
 /** Mirrors a listener into the query cache, and so to the device, while the screen is focused. */
 function useLiveResource<Data>(
   queryKey: QueryKey,
   subscribe: (observer: Observer<Data>) => Unsubscribe,
-  pageLimit?: number,
+  { pageLimit, isEnabled = true }: ListenOptions = {},
 ): Resource<Data> {
   const { data, dataUpdatedAt } = useQuery<Data>({ queryKey, queryFn: skipToken });
-  const isFocused = useIsFocused();
+  const isListening = useIsFocused() && isEnabled;
   const [error, setError] = useState<Error | null>(null);
   const [retryCount, setRetryCount] = useState(0);
 
@@ -43,8 +59,8 @@ function useLiveResource<Data>(
   });
   const keyHash = hashKey(queryKey);
   useEffect(
-    () => (isFocused ? startListening() : undefined),
-    [isFocused, keyHash, pageLimit, retryCount],
+    () => (isListening ? startListening() : undefined),
+    [isListening, keyHash, pageLimit, retryCount],
   );
 
   function refetch(): void {
@@ -55,13 +71,21 @@ function useLiveResource<Data>(
 }
 
 /** The data is null when the document does not exist. */
-export function useLiveDocument<Data>(queryKey: QueryKey, path: string): Resource<Data | null> {
-  return useLiveResource<Data | null>(queryKey, (observer) =>
+export function useLiveDocument<Data>(
+  queryKey: QueryKey,
+  path: string,
+  options?: ListenOptions,
+): Resource<Data | null> {
+  const subscribe = (observer: Observer<Data | null>): Unsubscribe =>
     listenToDocument(path, {
       ...observer,
       next: (snapshot) => observer.next((snapshot.data() as Data | undefined) ?? null),
-    }),
-  );
+    });
+  return useLiveResource(queryKey, subscribe, options);
+}
+
+function listItems<Item>(snapshot: QuerySnapshot): Item[] {
+  return snapshot.docs.map((document) => ({ ...document.data(), id: document.id }) as Item);
 }
 
 export function useLiveCollection<Item>(
@@ -73,17 +97,32 @@ export function useLiveCollection<Item>(
   const subscribe = (observer: Observer<Item[]>): Unsubscribe =>
     listenToCollection(path, pageLimit ? [...constraints, limit(pageLimit)] : constraints, {
       ...observer,
-      next: (snapshot) =>
-        observer.next(
-          snapshot.docs.map((document) => ({ ...document.data(), id: document.id }) as Item),
-        ),
+      next: (snapshot) => observer.next(listItems(snapshot)),
     });
-  return useLiveResource(queryKey, subscribe, pageLimit);
+  return useLiveResource(queryKey, subscribe, { pageLimit });
 }
 
 const FIRST_PAGE_SIZE = 20;
 
+/** Reads a paged collection into the cache without listening: its first page, or as many rows as are loaded. */
+export function prefetchPages(
+  queryKey: QueryKey,
+  path: string,
+  constraints: QueryConstraint[],
+): Promise<void> {
+  const rowCount = Math.max(
+    queryClient.getQueryData<unknown[]>(queryKey)?.length ?? 0,
+    FIRST_PAGE_SIZE,
+  );
+  return queryClient.prefetchQuery({
+    queryKey,
+    queryFn: () => readCollection(path, [...constraints, limit(rowCount)]).then(listItems),
+    staleTime: 0,
+  });
+}
+
 export interface PagedResource<Item> extends Resource<Item[]> {
+  isPageFull: boolean;
   loadMore: () => void;
 }
 
@@ -98,8 +137,10 @@ export function usePagedCollection<Item>(
   const pageLimit = limits[keyHash] ?? FIRST_PAGE_SIZE;
   const resource = useLiveCollection<Item>(queryKey, path, constraints, pageLimit);
 
+  const isPageFull = resource.data?.length === pageLimit;
+
   function loadMore(): void {
-    if (resource.data?.length === pageLimit) setLimits({ [keyHash]: pageLimit * 2 });
+    if (isPageFull) setLimits({ [keyHash]: pageLimit * 2 });
   }
-  return { ...resource, loadMore };
+  return { ...resource, isPageFull, loadMore };
 }

@@ -2,11 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { listPriceWarnings, listRepeatWarnings } from '@/domain/orders/warnings';
-import type { Order } from '@/domain/schemas/order';
-import { queryClient } from '@/services/query-client';
 import { useReviewStore } from '@/stores/drafts';
 import { requestConfirmation } from '@/stores/overlays';
-import { orderKeys } from './useOrders';
+import { useRepeatableOrders } from './useOrders';
 import { useOrderText } from './useOrderText';
 import { useLastPrice } from './useQuotes';
 import type { Ticket } from './useTicket';
@@ -21,16 +19,14 @@ export function useTicketConfirmation({
   const { listing } = instrument;
   const { describeWarning } = useOrderText(listing);
   const lastPrice = useLastPrice(listing.id);
+  const repeatableOrders = useRepeatableOrders();
 
   return async () => {
     if (!terms || !lastPrice) return;
     Keyboard.dismiss();
-    const recentOrders = original
-      ? []
-      : (queryClient.getQueryData<Order[]>(orderKeys.recent) ?? []);
     const warnings = [
       ...listPriceWarnings(terms, listing.type, lastPrice),
-      ...listRepeatWarnings(terms, recentOrders, Date.now()),
+      ...listRepeatWarnings(terms, original ? [] : repeatableOrders, Date.now()),
     ];
     const isConfirmed =
       warnings.length === 0 ||

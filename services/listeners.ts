@@ -1,9 +1,11 @@
 import {
   collection,
   doc,
+  getDocsFromServer,
   onSnapshot,
   query,
   type DocumentSnapshot,
+  type Query,
   type QueryConstraint,
   type QuerySnapshot,
   type Unsubscribe,
@@ -73,12 +75,23 @@ export function listenToDocument(path: string, observer: Observer<DocumentSnapsh
   return listenToDocumentWithCache(path, skipCachedSnapshots(observer));
 }
 
+function buildQuery(path: string, constraints: QueryConstraint[]): Query {
+  return query(collection(getServices().firebase.firestore, path), ...constraints);
+}
+
+export function readCollection(
+  path: string,
+  constraints: QueryConstraint[],
+): Promise<QuerySnapshot> {
+  return getDocsFromServer(buildQuery(path, constraints));
+}
+
 export function listenToCollection(
   path: string,
   constraints: QueryConstraint[],
   observer: Observer<QuerySnapshot>,
 ): Unsubscribe {
-  const reference = query(collection(getServices().firebase.firestore, path), ...constraints);
+  const reference = buildQuery(path, constraints);
   return listenWithBackoff(
     (inner) => onSnapshot(reference, LISTEN_OPTIONS, inner),
     skipCachedSnapshots(observer),

@@ -2,6 +2,7 @@ import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SessionEffects } from '@/components/shell/SessionEffects';
+import { AfterPaint } from '@/components/ui/AfterPaint';
 import { SessionContext } from '@/hooks/useSession';
 import { useStackOptions } from '@/hooks/useStackOptions';
 import { useSessionStore } from '@/stores/session';
@@ -18,7 +19,9 @@ export default function MainLayout(): ReactNode {
       <ActionSheetProvider>
         <Stack screenOptions={screenOptions} />
       </ActionSheetProvider>
-      <SessionEffects />
+      <AfterPaint>
+        <SessionEffects />
+      </AfterPaint>
     </SessionContext>
   );
 }

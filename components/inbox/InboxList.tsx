@@ -11,9 +11,9 @@ import { isUnread, saveInboxSettings } from '@/hooks/useInbox';
 import { useSession } from '@/hooks/useSession';
 import { SecurityRow } from '../security/SecurityRow';
 import { Badge } from '../ui/Badge';
-import { ListBody } from '../ui/Body';
 import { IconTile } from '../ui/Icon';
 import { layout } from '../ui/layout';
+import { ListBody } from '../ui/ListBody';
 import { MessageState } from '../ui/MessageState';
 import { Caption } from '../ui/Text';
 

@@ -7,11 +7,11 @@ import type { Holding } from '@/domain/schemas/account';
 import { useBalanceFormat } from '@/hooks/useBalanceFormat';
 import { useQuoteStore } from '@/stores/quotes';
 import { SecurityRow } from '../security/SecurityRow';
-import { ListBody } from '../ui/Body';
 import { getChangeTone } from '../ui/Change';
 import { StatGrid } from '../ui/Details';
 import { Headline } from '../ui/Headline';
 import { layout } from '../ui/layout';
+import { ListBody } from '../ui/ListBody';
 import { MessageState } from '../ui/MessageState';
 import { Text } from '../ui/Text';
 

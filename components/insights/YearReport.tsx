@@ -5,12 +5,12 @@ import type { YearSummary } from '@/domain/schemas/account';
 import { useBalanceFormat } from '@/hooks/useBalanceFormat';
 import { useFormat } from '@/hooks/useFormat';
 import { SecurityRow } from '../security/SecurityRow';
-import { ListBody } from '../ui/Body';
 import { Card } from '../ui/Card';
 import { getChangeTone } from '../ui/Change';
 import { DetailRow } from '../ui/Details';
 import { Headline } from '../ui/Headline';
 import { layout } from '../ui/layout';
+import { ListBody } from '../ui/ListBody';
 import { MessageState } from '../ui/MessageState';
 import { Caption, Text } from '../ui/Text';
 

@@ -9,7 +9,7 @@ import type { Portfolio } from '@/hooks/usePortfolio';
 import { useSortedHoldings } from '@/hooks/useSortedHoldings';
 import { HOLDING_SORTS, useUserSettings } from '@/stores/user-settings';
 import { QuotedList } from '../security/QuotedList';
-import { BelowFold } from '../ui/Body';
+import { AfterPaint } from '../ui/AfterPaint';
 import { TextButton } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { layout } from '../ui/layout';
@@ -75,13 +75,13 @@ export function HoldingsList({ portfolio, isRefreshing, onRefresh }: HoldingsLis
       onRefresh={onRefresh}
       ListHeaderComponent={header}
       ListFooterComponent={
-        <BelowFold>
+        <AfterPaint>
           <AllocationCard
             holdings={portfolio.holdings}
             dimension="assetClass"
             action={allocationLink}
           />
-        </BelowFold>
+        </AfterPaint>
       }
       ListFooterComponentStyle={layout.nextSection}
       ListEmptyComponent={

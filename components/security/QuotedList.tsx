@@ -1,7 +1,7 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useVisibleQuoteFeed } from '@/hooks/useQuotes';
-import { ListBody } from '../ui/Body';
+import { ListBody } from '../ui/ListBody';
 
 interface QuotedListProps<Item> extends FlashListProps<Item> {
   data: readonly Item[];

@@ -7,7 +7,8 @@ import { useIsOnline } from '@/hooks/useConnection';
 import { useQuoteFeed } from '@/hooks/useQuotes';
 import type { SecurityOverview } from '@/hooks/useSecurity';
 import { ConsensusCard } from '../research/ConsensusCard';
-import { BelowFold, ScrollBody } from '../ui/Body';
+import { AfterPaint } from '../ui/AfterPaint';
+import { ScrollBody } from '../ui/Body';
 import { TextButton } from '../ui/Button';
 import { ContractAnalytics } from './ContractAnalytics';
 import { DepthTable } from './DepthTable';
@@ -47,14 +48,14 @@ export function SecurityDetails({
           )}
         </View>
         {isTradable && <OwnPosition securityId={securityId} />}
-        <BelowFold>
+        <AfterPaint>
           {contract && isTradable && (
             <ContractAnalytics securityId={securityId} contract={contract} />
           )}
           {rules.orderTypes.includes('limit') && <DepthTable listing={listing} />}
           <KeyDataGrid instrument={instrument} />
           <ConsensusCard listing={listing} recommendations={recommendations} />
-        </BelowFold>
+        </AfterPaint>
       </ScrollBody>
       {isTradable && <TradeButtons listing={listing} />}
     </>

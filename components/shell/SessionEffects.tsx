@@ -1,5 +1,4 @@
 import { useCataloguePrefetch } from '@/hooks/useCatalogue';
-import { useOrders } from '@/hooks/useOrders';
 import { useOrderUpdates } from '@/hooks/useOrderUpdates';
 import { useRouteResume } from '@/hooks/useRouteResume';
 import { useSessionSync } from '@/hooks/useSessionSync';
@@ -9,8 +8,6 @@ import { useSubmissionResolution } from '@/hooks/useSubmissionResolution';
 export function SessionEffects(): null {
   useSessionSync();
   useOrderUpdates();
-  // Keeps the open orders current, for an instant Orders tab and for offline use.
-  useOrders('open');
   useSubmissionResolution();
   useCataloguePrefetch();
   useRouteResume();

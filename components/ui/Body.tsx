@@ -1,6 +1,5 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useState, type ReactNode, type Ref } from 'react';
-import { Platform, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/theme';
@@ -15,28 +14,6 @@ export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
     <ScrollView tabIndex={0} contentContainerStyle={[layout.content, layout.sections]}>
       {children}
     </ScrollView>
-  );
-}
-
-/** Renders `children` only after the rest of the screen has painted. */
-export function BelowFold({ children }: { children: ReactNode }): ReactNode {
-  const hasPainted = useDeferredValue(true, false);
-  return hasPainted ? children : null;
-}
-
-export function ListBody<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactNode {
-  return (
-    <FlashList
-      contentContainerStyle={layout.content}
-      keyboardShouldPersistTaps="handled"
-      // In a browser this mode would also react to scrolling by code, and blur the search field.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      // The default keeps the old first row in view, which would hide a new row or a new sort.
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...props}
-    />
   );
 }
 

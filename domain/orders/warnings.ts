@@ -12,7 +12,7 @@ export type OrderWarning =
   | { code: 'farFromMarket'; field: PriceField; distancePct: Decimal }
   | { code: 'repeatedOrder'; orderNumber: string };
 
-const REPEAT_WINDOW_MS = 2 * MINUTE_MS;
+export const REPEAT_WINDOW_MS = 2 * MINUTE_MS;
 const UNIT_FACTORS = ['100', '0.01'];
 const UNIT_MATCH_TOLERANCE = '0.3';
 const DEFAULT_MAX_DISTANCE_PCT = 10;

@@ -18,6 +18,7 @@ export const orders = {
     averagePrice: 'Average price',
     filledValue: 'Filled value',
     fills: 'Fills',
+    moreFills: 'Show more fills',
     noFills: 'Nothing has filled.',
     terms: 'Order details',
     timeline: 'Timeline',

@@ -20,6 +20,7 @@ export const orders: typeof english = {
     averagePrice: 'שער ביצוע ממוצע',
     filledValue: 'שווי הביצוע',
     fills: 'פירוט הביצוע',
+    moreFills: 'הצגת עסקאות נוספות',
     noFills: 'לא בוצעו עסקאות.',
     terms: 'פרטי ההוראה',
     timeline: 'השתלשלות ההוראה',

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListBody } from '@/components/ui/Body';
+import { ListBody } from '@/components/ui/ListBody';
 import { LinkRow } from '@/components/ui/ListRow';
 import { ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';

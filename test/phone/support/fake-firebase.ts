@@ -23,6 +23,7 @@ export const httpsCallable =
   });
 export const doc = (_firestore, path) => path;
 export const query = (path) => path;
+export const getDocsFromServer = async (path) => createSnapshot(path);
 
 export function onSnapshot(path, _options, observer) {
   observer.next(createSnapshot(path));
@@ -32,6 +33,7 @@ export function onSnapshot(path, _options, observer) {
 export {
   doc as collection,
   ignoreCall as documentId,
+  ignoreCall as endAt,
   ignoreCall as limit,
   ignoreCall as orderBy,
   ignoreCall as signOut,
