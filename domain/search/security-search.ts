@@ -1,16 +1,7 @@
-import MiniSearch, { type SearchOptions } from 'minisearch';
+import { uniq, without } from 'es-toolkit';
 import { switchKeyboardLayout, tokenise } from './normalise';
-import { createCandidateFilter, createItem, rankItems, type Item } from './ranking';
-
-export interface SearchEntry {
-  id: string;
-  number?: string;
-  isin?: string;
-  symbol: string;
-  name: string;
-  nameHe?: string;
-  type: string;
-}
+import { rankItems, type Item } from './ranking';
+import { SearchIndex, type SearchEntry } from './search-index';
 
 export interface SecuritySearch<Entry> {
   /** Returns up to MAX_RESULTS entries, best first, optionally of one `type`. */
@@ -22,112 +13,94 @@ export const MAX_QUERY_LENGTH = 100;
 const MAX_RESULTS = 50;
 const CODE_PREFIX = /^(\d{4}|[a-z]{2}\d[a-z\d]{4})/;
 
-const PREFIX_MATCH: SearchOptions = { combineWith: 'AND', prefix: true };
-
-/** Numbers must match exactly, and a short word tolerates fewer edits than a long one. */
-function allowEdits(maxEditCount: number): SearchOptions {
-  return {
-    ...PREFIX_MATCH,
-    fuzzy: (term) => !/\d/.test(term) && term.length > 2 && Math.min(term.length - 2, maxEditCount),
-  };
+interface Scope<Entry extends SearchEntry> {
+  index: SearchIndex<Entry>;
+  type?: string | null;
 }
 
-function createTextIndex(): MiniSearch<{ id: number; text: string }> {
-  return new MiniSearch({
-    fields: ['text'],
-    tokenize: (text) => text.split(' '),
-    processTerm: (term) => term,
-  });
+function filterCandidates<Entry extends SearchEntry>(
+  { index, type }: Scope<Entry>,
+  prefixes: readonly string[],
+  isMatch: (item: Item<Entry>) => boolean,
+): Item<Entry>[] {
+  return index
+    .listCandidates(prefixes)
+    .filter((item) => isMatch(item) && (!type || item.entry.type === type));
 }
 
-function appendToGroup<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
+function findExactMatches<Entry extends SearchEntry>(
+  scope: Scope<Entry>,
+  tokens: readonly string[],
+): Item<Entry>[] {
+  if (tokens.length === 0) return [];
+  const name = tokens.join('');
+  const code = name.replace(/^0+/, '');
+  const byCode = filterCandidates(scope, [code], ({ codes }) => codes.includes(code));
+  const byName = filterCandidates(scope, [name], ({ compactNames }) => compactNames.includes(name));
+  return byCode.concat(byName.sort((a, b) => a.typeRank - b.typeRank));
+}
+
+function findByCodePrefix<Entry extends SearchEntry>(
+  scope: Scope<Entry>,
+  prefix: string,
+): Item<Entry>[] {
+  if (!CODE_PREFIX.test(prefix)) return [];
+  return filterCandidates(scope, [prefix], ({ codes }) =>
+    codes.some((code) => code.startsWith(prefix)),
+  );
+}
+
+/** Finds the items in which each token starts a word, or is within `maxEditCount` edits of one. */
+function findMatches<Entry extends SearchEntry>(
+  scope: Scope<Entry>,
+  tokens: readonly string[],
+  maxEditCount: number,
+): Item<Entry>[] {
+  const spellings = tokens.map((token) => [
+    token,
+    ...scope.index.listCorrections(token, maxEditCount),
+  ]);
+  // Tokens hold only letters and digits, so they need no escaping.
+  const words = spellings.map(
+    ([token, ...corrections]) => `(?:${[`${token}\\S*`, ...corrections].join('|')}) `,
+  );
+  const patterns = words.map((word) => new RegExp(` ${word}`));
+  const nameStart = new RegExp(`\\| ${words.join('')}`);
+  const matches = filterCandidates(scope, spellings[0] ?? [], ({ text }) =>
+    patterns.every((pattern) => pattern.test(text)),
+  ).concat(findByCodePrefix(scope, tokens.join('')));
+  return findExactMatches(scope, tokens).concat(
+    rankItems(matches, { tokens, nameStart }, MAX_RESULTS),
+  );
+}
+
+function searchEntries<Entry extends SearchEntry>(scope: Scope<Entry>, rawQuery: string): Entry[] {
+  const query = rawQuery.trim().slice(0, MAX_QUERY_LENGTH);
+  const tokens = tokenise(query);
+  // Each attempt is more tolerant than the last, and runs only when the last found nothing.
+  const attempts = [
+    (): Item<Entry>[] => findMatches(scope, tokens, 0),
+    (): Item<Entry>[] => findMatches(scope, tokenise(switchKeyboardLayout(query)), 0),
+    (): Item<Entry>[] => findMatches(scope, tokens, 1),
+    // One word that the listed name lacks, as in "Bank Leumi".
+    (): Item<Entry>[] =>
+      uniq(tokens).flatMap((extra) => findExactMatches(scope, without(tokens, extra))),
+    // Swapped neighbouring letters count as two edits.
+    (): Item<Entry>[] => findMatches(scope, tokens, 2),
+  ];
+  for (const findItems of attempts) {
+    const items = uniq(findItems()).slice(0, MAX_RESULTS);
+    if (items.length > 0) return items.map(({ entry }) => entry);
+  }
+  return [];
 }
 
 export function createSecuritySearch<Entry extends SearchEntry>(
   initialEntries: readonly Entry[],
 ): SecuritySearch<Entry> {
-  const items: Item<Entry>[] = [];
-  const itemsByCode = new Map<string, Item<Entry>[]>();
-  const itemsByLabel = new Map<string, Item<Entry>[]>();
-  const labelIndex = createTextIndex();
-  const codeIndex = createTextIndex();
-
-  function addEntry(entry: Entry): void {
-    const labels = [
-      ...new Set(
-        [entry.name, entry.nameHe ?? '', entry.symbol].map((text) => tokenise(text).join(' ')),
-      ),
-    ].filter(Boolean);
-    const codes = [entry.number, entry.isin].flatMap((code) =>
-      code ? String(code).toLowerCase() : [],
-    );
-    const item = createItem(entry, labels);
-    const id = items.push(item) - 1;
-
-    for (const code of codes) appendToGroup(itemsByCode, code, item);
-    for (const label of labels) appendToGroup(itemsByLabel, label.replaceAll(' ', ''), item);
-    labelIndex.add({ id, text: labels.join(' ') });
-    codeIndex.add({ id, text: codes.join(' ') });
-  }
-
-  function findExactMatches(tokens: readonly string[]): Item<Entry>[] {
-    const compact = tokens.join('');
-    return [
-      ...(itemsByCode.get(compact.replace(/^0+/, '')) ?? []),
-      ...rankItems(itemsByLabel.get(compact) ?? [], tokens.join(' ')),
-    ];
-  }
-
-  function findMatches(tokens: readonly string[], options: SearchOptions): Item<Entry>[] {
-    const [phrase, compact] = [tokens.join(' '), tokens.join('')];
-    const hits = labelIndex
-      .search(phrase, options)
-      .concat(CODE_PREFIX.test(compact) ? codeIndex.search(compact, PREFIX_MATCH) : []);
-    return findExactMatches(tokens).concat(
-      rankItems(
-        hits.flatMap((hit) => items[hit.id] ?? []),
-        phrase,
-      ),
-    );
-  }
-
-  function findPrefixMatches(tokens: readonly string[]): Item<Entry>[] {
-    const isCandidate = createCandidateFilter(tokens);
-    // MiniSearch skips a document whose boost is 0 before scoring it.
-    return findMatches(tokens, {
-      ...PREFIX_MATCH,
-      boostDocument: (id: number) => Number(isCandidate(items[id] as Item<Entry>)),
-    });
-  }
-
-  function search(rawQuery: string, type?: string | null): Entry[] {
-    const query = rawQuery.trim().slice(0, MAX_QUERY_LENGTH);
-    const tokens = tokenise(query);
-    // Each attempt is more tolerant than the last, and runs only when the last found nothing.
-    const attempts = [
-      (): Item<Entry>[] => findPrefixMatches(tokens),
-      (): Item<Entry>[] => findPrefixMatches(tokenise(switchKeyboardLayout(query))),
-      (): Item<Entry>[] => findMatches(tokens, allowEdits(1)),
-      // One word that the listed name lacks, as in "Bank Leumi".
-      (): Item<Entry>[] =>
-        tokens.flatMap((extra) => findExactMatches(tokens.filter((token) => token !== extra))),
-      // Swapped neighbouring letters count as two edits.
-      (): Item<Entry>[] => findMatches(tokens, allowEdits(2)),
-    ];
-    for (const findItems of tokens.length > 0 ? attempts : []) {
-      const results = new Set<Entry>();
-      for (const { entry } of findItems()) {
-        if (!type || entry.type === type) results.add(entry);
-        if (results.size === MAX_RESULTS) break;
-      }
-      if (results.size > 0) return [...results];
-    }
-    return [];
-  }
-
-  initialEntries.forEach(addEntry);
-  return { search, addEntries: (entries) => entries.forEach(addEntry) };
+  const index = new SearchIndex<Entry>();
+  const addEntries = (entries: readonly Entry[]): void =>
+    entries.forEach((entry) => index.addEntry(entry));
+  addEntries(initialEntries);
+  return { search: (query, type) => searchEntries({ index, type }, query), addEntries };
 }
