@@ -9,6 +9,7 @@ import type { CallableName } from '@/domain/contracts/app-operations';
 import { FUNCTIONS_REGION } from '@/domain/contracts/firestore-paths';
 import { syncArmedAlert } from './alerts/armed-alerts';
 import type { Backend, Dependencies } from './backend';
+import { cacheReferenceData } from './bank/reference-cache';
 import { createDispatcher } from './callables/dispatcher';
 import { handleFeedMessage } from './feed/handler';
 import { SIGNATURE_HEADER, TIMESTAMP_HEADER } from './feed/signature';
@@ -21,7 +22,13 @@ export function createFunctions(
   deployOptions: Pick<HttpsOptions, 'secrets'> = {},
 ): Record<FunctionName, object> {
   const app = initializeApp();
-  const backend: Backend = { ...dependencies, db: getFirestore(app), auth: getAuth(app), logger };
+  const backend: Backend = {
+    ...dependencies,
+    trading: cacheReferenceData(dependencies.trading),
+    db: getFirestore(app),
+    auth: getAuth(app),
+    logger,
+  };
   const options = { region: FUNCTIONS_REGION, ...deployOptions };
   const dispatchCall = createDispatcher(backend);
 
