@@ -33,7 +33,8 @@ export async function prepareEmulatorProject(
   functionsEntry: string,
   signal: AbortSignal,
 ): Promise<string> {
-  const directory = resolve('.cache', `emulators-${ports.app}`);
+  // Not under .cache: the emulator does not reload functions from a hidden directory.
+  const directory = resolve('test/dist', `emulators-${ports.app}`);
   const functionsDirectory = join(directory, emulatorConfig.functions.source);
   await mkdir(functionsDirectory, { recursive: true });
   await writeFile(
