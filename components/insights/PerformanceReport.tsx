@@ -5,7 +5,7 @@ import { formatPercent } from '@/domain/money/format';
 import { computePerformance } from '@/domain/portfolio/performance';
 import { benchmarkSchema, type Benchmark, type ValuePoint } from '@/domain/schemas/account';
 import { useBalanceFormat } from '@/hooks/useBalanceFormat';
-import { useFormat, type DateStyle } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/useFormat';
 import { SeriesChart } from '../charts/SeriesChart';
 import { ScrollBody } from '../ui/Body';
 import { Section } from '../ui/Card';
@@ -17,13 +17,10 @@ import { layout } from '../ui/layout';
 import { MessageState } from '../ui/MessageState';
 import { Caption } from '../ui/Text';
 
-export function PerformanceReport({
-  history,
-  axisStyle,
-}: {
-  history: ValuePoint[];
-  axisStyle: DateStyle;
-}): ReactNode {
+/** Over fewer days, two axis labels could name the same month. */
+const MIN_DAYS_FOR_MONTH_LABELS = 100;
+
+export function PerformanceReport({ history }: { history: ValuePoint[] }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const formatBalance = useBalanceFormat();
@@ -32,6 +29,7 @@ export function PerformanceReport({
   if (!performance) return <MessageState icon="trending-up" title={t('performance.empty')} />;
 
   const { returns, benchmarkReturns, gain, netDeposits } = performance;
+  const axisStyle = history.length < MIN_DAYS_FOR_MONTH_LABELS ? 'dayMonth' : 'monthYear';
   const ownReturn = formatPercent(returns.at(-1), { signed: true });
   const benchmarkReturn = formatPercent(benchmarkReturns.at(-1), { signed: true });
   const benchmarkName = t(`performance.benchmarks.${benchmark}`);

@@ -43,6 +43,8 @@ function BarChart({ listing, bars, period, showsCandles }: BarChartProps): React
   const points = bars.map((bar) => ({
     bar,
     value: Number(bar.c),
+    // The day's colour is relative to the previous close, so the chart draws that level too.
+    comparison: period === '1D' ? Number(startPrice) : undefined,
     candle: showsCandles
       ? { open: Number(bar.o), high: Number(bar.h), low: Number(bar.l) }
       : undefined,

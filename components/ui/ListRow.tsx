@@ -6,8 +6,8 @@ import { Icon, IconTile, type IconName } from './Icon';
 import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Above this font scale the decorative leading icon gives its width to the text. */
-const MAX_FONT_SCALE_WITH_ICON = 1.4;
+/** Above this font scale the labels take the whole width: the icon goes and the figures move below. */
+const LARGE_FONT_SCALE = 1.4;
 
 export interface ListRowProps {
   title: string;
@@ -32,15 +32,15 @@ export function ListRow({
   hasDivider = true,
 }: ListRowProps): ReactNode {
   const borderBottomColor = usePalette().border;
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
   const Container = onPress ? Touchable : View;
   return (
     <View style={[styles.row, hasDivider && { borderBottomWidth: 1, borderBottomColor }]}>
       <Container onPress={onPress} style={styles.body}>
         <View style={styles.line}>
-          {fontScale <= MAX_FONT_SCALE_WITH_ICON && leading}
+          {!hasLargeText && leading}
           <View style={styles.columns}>
-            <View style={styles.labels}>
+            <View style={[styles.labels, hasLargeText && styles.wideLabels]}>
               <Text variant="label">{title}</Text>
               {subtitle ? <Caption>{subtitle}</Caption> : null}
             </View>
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1, paddingVertical: SPACE.md, gap: SPACE.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  // With large text the trailing figures wrap below the labels instead of squeezing them.
+  // Wide trailing figures wrap below the labels instead of squeezing them.
   columns: {
     flex: 1,
     flexDirection: 'row',
@@ -79,4 +79,5 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
   },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: '42%', gap: SPACE.xxs },
+  wideLabels: { flexBasis: '85%' },
 });

@@ -63,7 +63,7 @@ export const markets = {
     usd: 'US dollar',
   },
   search: {
-    placeholder: 'Name, symbol, number or ISIN',
+    placeholder: 'Name, symbol or number',
     type: 'Security type',
     clear: 'Clear search',
     recent: 'Recent searches',

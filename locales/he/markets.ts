@@ -65,7 +65,7 @@ export const markets: typeof english = {
     usd: 'צמוד דולר',
   },
   search: {
-    placeholder: 'שם, סימול, מספר נייר או ISIN',
+    placeholder: 'שם, סימול או מספר נייר',
     type: 'סוג הנייר',
     clear: 'ניקוי החיפוש',
     recent: 'חיפושים אחרונים',

@@ -25,12 +25,7 @@ export default function PerformanceScreen(): ReactNode {
         />
       </View>
       <ResourceView resource={history}>
-        {(data) => (
-          <PerformanceReport
-            history={data}
-            axisStyle={period === '1Y' ? 'monthYear' : 'dayMonth'}
-          />
-        )}
+        {(data) => <PerformanceReport history={data} />}
       </ResourceView>
     </Screen>
   );

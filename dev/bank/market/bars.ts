@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { DAY_MS } from '@/domain/limits';
+import { DAY_MS, HOUR_MS } from '@/domain/limits';
 import { toInstant } from '@/domain/market/clock';
 import type { Decimal } from '@/domain/money/decimal';
 import type { ChartPeriod, PriceBar } from '@/domain/schemas/quote';
@@ -70,8 +70,11 @@ export function buildBars(
   }
 
   return listSessions(market, security, dayCount, timeMs).flatMap(({ date, openMs, closeMs }) => {
-    const durationMs = (closeMs - openMs) / barsPerSession;
-    const volume = Math.floor(getDailyVolume(security, date) / barsPerSession);
+    // Intraday bars divide the hours so far, so that a session that has just opened has a full chart.
+    const elapsedMs = (Math.floor((timeMs - openMs) / HOUR_MS) + 1) * HOUR_MS;
+    const sessionMs = closeMs - openMs;
+    const durationMs = Math.min(sessionMs, dayCount === 0 ? elapsedMs : Infinity) / barsPerSession;
+    const volume = Math.floor((getDailyVolume(security, date) * durationMs) / sessionMs);
     return range(barsPerSession)
       .map((index) => Math.round(openMs + index * durationMs))
       .filter((startMs) => startMs <= timeMs)
