@@ -84,7 +84,7 @@ export function ChipGroup<const Value extends string | null>({
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: SPACE.xxs },
   chip: {
     borderRadius: RADIUS.chip,
     borderWidth: 1,
