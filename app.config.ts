@@ -16,7 +16,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
   return {
     name: 'Shaar',
     slug: 'shaar',
-    version: '1.0.0',
+    version: '1.0.1',
     scheme: 'shaar',
     platforms: ['ios', 'android', 'web'],
     orientation: 'portrait',
