@@ -62,6 +62,8 @@ export async function startQueryPersistence(): Promise<() => void> {
     if (!(query.queryKey[0] in OFFLINE_RETENTION_MS)) return;
     if (event.type === 'removed') {
       changedQueries.delete(query);
+      // A deletion also changes its list, which must not bring the item back after a restart.
+      scheduleSave.flush();
       void userStorage.removeItem(`${STORAGE_PREFIX}-${query.queryHash}`);
     } else if (event.type === 'updated' && event.action.type === 'success') {
       changedQueries.add(query);
