@@ -2,6 +2,7 @@ import { orderBy } from 'firebase/firestore';
 import { paths } from '@/domain/contracts/firestore-paths';
 import type { InboxItem, InboxSettings } from '@/domain/schemas/inbox';
 import { mergeDocument } from '@/services/owned-documents';
+import { queryClient } from '@/services/query-client';
 import {
   useLiveDocument,
   usePagedCollection,
@@ -32,6 +33,11 @@ export function useUnreadCount(): number {
   return settings === undefined ? 0 : items.filter((item) => isUnread(item, settings)).length;
 }
 
-export function saveInboxSettings(userId: string, changes: InboxSettings): Promise<unknown> {
-  return mergeDocument(paths.inboxSettings(userId), changes);
+/** A confirmed change shows at once, without waiting for the listener. */
+export async function saveInboxSettings(userId: string, changes: InboxSettings): Promise<void> {
+  await mergeDocument(paths.inboxSettings(userId), changes);
+  // Nothing is cached after a sign-out, and nothing is added then.
+  queryClient.setQueryData<InboxSettings | null>(inboxKeys.settings, (stored) =>
+    stored === undefined ? undefined : { ...stored, ...changes },
+  );
 }

@@ -48,7 +48,9 @@ test("an alert fires while the app is closed, and reaches the inbox and the bank
   page,
 }) => {
   const scenario = await createScenario();
-  await app.signIn(scenario, '/settings');
+  // Not by a reload: while listeners are starting, the emulator can report a new document out of order.
+  await app.signIn(scenario);
+  await app.pressButton('Settings');
   await app.getControl('switch', 'Messages from the bank').click();
   await expect(app.getControl('switch', 'Messages from the bank')).toBeChecked();
   await page.goto(`/security/${scenario.securityId}`);
