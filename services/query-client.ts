@@ -5,7 +5,8 @@ import { FORMAT_VERSION, MINUTE_MS, SECOND_MS } from '@/domain/limits';
 import { listUserKeys, userStorage } from './user-storage';
 
 const STORAGE_PREFIX = 'query';
-/** New data renders before it is saved, and a burst of updates is saved once. */
+/** Order updates come in bursts, so they render first and are saved together. The rest is saved at once. */
+const BATCHED_ROOTS = ['orders', 'order'];
 const SAVE_INTERVAL_MS = 100;
 
 /** How long an unused query stays available offline, by the first element of its key. */
@@ -62,12 +63,11 @@ export async function startQueryPersistence(): Promise<() => void> {
     if (!(query.queryKey[0] in OFFLINE_RETENTION_MS)) return;
     if (event.type === 'removed') {
       changedQueries.delete(query);
-      // A deletion also changes its list, which must not bring the item back after a restart.
-      scheduleSave.flush();
       void userStorage.removeItem(`${STORAGE_PREFIX}-${query.queryHash}`);
     } else if (event.type === 'updated' && event.action.type === 'success') {
       changedQueries.add(query);
-      scheduleSave();
+      if (BATCHED_ROOTS.includes(query.queryKey[0])) scheduleSave();
+      else saveChangedQueries();
     }
   });
   return () => {
