@@ -10,8 +10,8 @@ test('a list keeps its row positions while another screen covers it', async ({ a
   await app.expectText('0/70 filled');
   await app.getRow('Leumi').click();
   await runControl('fillOrder', { orderNumber, quantity: '20' });
-  await app.expectText('Order partly filled');
-  const secondRow = page.locator('[style*="top:"]', { hasText: '70' }).last();
+  await app.expectText('20/100 filled');
+  const secondRow = page.locator('[style*="top:"]', { hasText: /\/\u206670/ }).last();
   await expect(secondRow).not.toHaveCSS('top', '0px');
 });
 
